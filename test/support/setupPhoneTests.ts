@@ -1,0 +1,6 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+
+// The first query of a file waits for Babel when the Jest cache is cold.
+configure({ asyncUtilTimeout: 10_000 });
