@@ -17,6 +17,7 @@ export type ColorToken =
   | 'primaryFill'
   | 'onPrimaryFill'
   | 'onDanger'
+  | 'switchTrack'
   | 'switchThumb'
   | 'trueNorth'
   | 'scrim';

@@ -4,3 +4,11 @@ import { configure } from '@testing-library/react-native';
 
 // The first query of a file waits for Babel when the Jest cache is cold.
 configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-10T12:00:00Z') });
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+});

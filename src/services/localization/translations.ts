@@ -5,7 +5,7 @@ import common from '../../../assets/translations/en/common.json';
 import compass from '../../../assets/translations/en/compass.json';
 import crowd from '../../../assets/translations/en/crowd.json';
 import data from '../../../assets/translations/en/data.json';
-import export from '../../../assets/translations/en/export.json';
+import exportText from '../../../assets/translations/en/exports.json';
 import map from '../../../assets/translations/en/map.json';
 import record from '../../../assets/translations/en/record.json';
 import sensorCheck from '../../../assets/translations/en/sensorCheck.json';
@@ -15,4 +15,20 @@ import sharing from '../../../assets/translations/en/sharing.json';
 import welcome from '../../../assets/translations/en/welcome.json';
 
 /** One namespace for each feature. */
-export const ENGLISH_TRANSLATIONS = { about, background, calculator, common, compass, crowd, data, export, map, record, sensorCheck, session, settings, sharing, welcome };
+export const ENGLISH_TRANSLATIONS = {
+  about,
+  background,
+  calculator,
+  common,
+  compass,
+  crowd,
+  data,
+  exports: exportText,
+  map,
+  record,
+  sensorCheck,
+  session,
+  settings,
+  sharing,
+  welcome,
+};

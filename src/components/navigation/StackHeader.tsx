@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+
+interface StackHeaderProps {
+  title: string;
+  /** Icon buttons after the title. */
+  actions?: ReactNode;
+}
+
+export function StackHeader({ title, actions }: StackHeaderProps): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={tw`flex-row items-center px-1.5 py-2`}>
+      <IconButton
+        icon="chevron-back"
+        color="primary"
+        label={t('actions.back')}
+        onPress={() => navigation.goBack()}
+      />
+      <AppText role="heading" variant="subtitle" numberOfLines={1} style={tw`flex-1`}>
+        {title}
+      </AppText>
+      {actions}
+    </View>
+  );
+}
