@@ -1,0 +1,3 @@
+export * from './crowd';
+export * from './kp';
+export * from './share';
