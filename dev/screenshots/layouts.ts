@@ -1,0 +1,42 @@
+export interface Layout {
+  viewport: { width: number; height: number };
+  safeAreaInsets: { top: number; bottom: number };
+  hasLargeText: boolean;
+}
+
+const REGULAR: Layout = {
+  viewport: { width: 390, height: 844 },
+  safeAreaInsets: { top: 47, bottom: 34 },
+  hasLargeText: false,
+};
+
+export const LAYOUTS = {
+  regular: REGULAR,
+  small: {
+    viewport: { width: 320, height: 568 },
+    safeAreaInsets: { top: 20, bottom: 0 },
+    hasLargeText: false,
+  },
+  'large-text': { ...REGULAR, hasLargeText: true },
+} satisfies Record<string, Layout>;
+
+export type LayoutName = keyof typeof LAYOUTS;
+
+/**
+ * Runs in the page. A browser has no system text size, so this applies what a phone at 200% would,
+ * with the limits of `AppText`. Icons, SVG text and tab labels do not scale on a phone either.
+ */
+export function emulateLargeText(): void {
+  const scaledElements = new WeakSet<Element>();
+  new MutationObserver(() => {
+    for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"], input')) {
+      if (scaledElements.has(element)) continue;
+      scaledElements.add(element);
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      if (fontFamily.includes('ionicons') || element.closest('[role="tablist"]')) continue;
+      const scale = parseFloat(fontSize) >= 24 ? 1.2 : 2;
+      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+    }
+  }).observe(document, { childList: true, subtree: true });
+}
