@@ -1,0 +1,111 @@
+import { atom, type Atom } from 'jotai/vanilla';
+
+import type { Session } from '../../types/session';
+import type { CoreDependencies } from '../coreDependencies';
+import { CONTENT_KEY_PREFIX, getOwnerKey, getSessionKey, SESSION_KEY_PREFIX } from './sessionKeys';
+import { convertToSession, sessionRecordSchema, type SessionRecord } from './sessionRecord';
+
+/** The session records, and the list of them in memory. The caller serializes the writes. */
+export interface SessionIndex {
+  sessionsAtom: Atom<Session[] | null>;
+  /** Reads the records on the first call of a process, and again after a failure. */
+  listSessions(): Promise<Session[]>;
+  findSession(sessionId: string): Promise<Session | null>;
+  /** Rejects when the record is deleted or unreadable. */
+  readRecord(sessionId: string): Promise<SessionRecord>;
+  writeRecord(record: SessionRecord): Promise<Session>;
+  /** Updates the list without a write. */
+  publishRecord(record: SessionRecord): Session;
+  removeRecord(sessionId: string): Promise<void>;
+  removeAllRecords(): Promise<void>;
+  /** Removes the content of every session that has no record, readable or not. */
+  removeOrphanedContent(): Promise<void>;
+}
+
+function sortNewestFirst(sessions: Session[]): Session[] {
+  return sessions.sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+}
+
+export function createSessionIndex({ store, records }: CoreDependencies): SessionIndex {
+  const sessionsAtom = atom<Session[] | null>(null);
+  const getSessions = (): Session[] => store.get(sessionsAtom) ?? [];
+  let initialLoad: Promise<void> | undefined;
+
+  async function loadSessions(): Promise<void> {
+    const keys = await records.listKeys(SESSION_KEY_PREFIX);
+    const results = await Promise.all(
+      keys.map((key) => records.readRecord(key, sessionRecordSchema)),
+    );
+    const sessions = results.flatMap((result) =>
+      result.status === 'found' ? [convertToSession(result.value)] : [],
+    );
+    store.set(sessionsAtom, sortNewestFirst(sessions));
+  }
+
+  async function listSessions(): Promise<Session[]> {
+    initialLoad ??= loadSessions().catch((error: unknown) => {
+      initialLoad = undefined;
+      throw error;
+    });
+    await initialLoad;
+    return getSessions();
+  }
+
+  async function findSession(sessionId: string): Promise<Session | null> {
+    return (await listSessions()).find(({ id }) => id === sessionId) ?? null;
+  }
+
+  function publishRecord(record: SessionRecord): Session {
+    const session = convertToSession(record);
+    const sessions = [...getSessions()];
+    const index = sessions.findIndex(({ id }) => id === session.id);
+    if (index >= 0) sessions[index] = session;
+    store.set(sessionsAtom, index >= 0 ? sessions : sortNewestFirst([session, ...sessions]));
+    return session;
+  }
+
+  return {
+    sessionsAtom,
+    listSessions,
+    findSession,
+    publishRecord,
+
+    async readRecord(sessionId) {
+      const listedSession = await findSession(sessionId);
+      const result = await records.readRecord(getSessionKey(sessionId), sessionRecordSchema);
+      if (result.status !== 'found') {
+        throw new Error(`Session record is ${result.status}: sessionId=${sessionId}`);
+      }
+      // A session that was closed while the store was full has its end time in the list only.
+      return { ...result.value, endedAt: result.value.endedAt ?? listedSession?.endedAt ?? null };
+    },
+
+    async writeRecord(record) {
+      await records.writeRecord(getSessionKey(record.id), record);
+      return publishRecord(record);
+    },
+
+    async removeRecord(sessionId) {
+      await records.removeRecords([getSessionKey(sessionId)]);
+      store.set(
+        sessionsAtom,
+        getSessions().filter(({ id }) => id !== sessionId),
+      );
+    },
+
+    async removeAllRecords() {
+      try {
+        await records.removeRecords(await records.listKeys(SESSION_KEY_PREFIX));
+      } finally {
+        // The removal is not atomic, so some records may remain after a failure.
+        await loadSessions();
+      }
+    },
+
+    async removeOrphanedContent() {
+      const contentKeys = await records.listKeys(CONTENT_KEY_PREFIX);
+      const sessionKeys = new Set(await records.listKeys(SESSION_KEY_PREFIX));
+      await records.removeRecords(contentKeys.filter((key) => !sessionKeys.has(getOwnerKey(key))));
+    },
+  };
+}

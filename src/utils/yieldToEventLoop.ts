@@ -1,0 +1,4 @@
+/** Lets touches and rendering run before a long task continues. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
