@@ -17,11 +17,11 @@ export interface RampColor {
   fraction: number;
 }
 
+export type SymbolKind = 'waypoint' | 'selection' | 'user';
+
+/** Only dots and waypoints can be pressed. */
 export type MapMarker = Coordinates & { id: string } & (
-    | { kind: 'dot'; color: RampColor }
-    | { kind: 'waypoint' }
-    | { kind: 'selection' }
-    | { kind: 'user' }
+    { kind: 'dot'; color: RampColor } | { kind: SymbolKind }
   );
 
 export interface MapCell {

@@ -7,14 +7,8 @@ import Svg from 'react-native-svg';
 import { useMapCamera } from '../../hooks/useMapCamera';
 import { useTheme } from '../../hooks/useTheme';
 import type { MapViewProps } from '../../types/map';
-import { findNearestMarker } from '../../utils/findNearestMarker';
-import { containsPoint } from '../../utils/geo';
-import {
-  panCamera,
-  projectToCoordinates,
-  zoomCamera,
-  type ScreenPoint,
-} from '../../utils/mapCamera';
+import { panCamera, projectToCoordinates, zoomCamera } from '../../utils/mapCamera';
+import { pressOverlayAt } from '../../utils/pressOverlayAt';
 import { GraticuleLayer } from './GraticuleLayer';
 import { MapButton } from './MapButton';
 import { OverlayLayer } from './OverlayLayer';
@@ -24,31 +18,14 @@ const BUTTON_ZOOM_FACTOR = 2;
 const MIN_PAN_DISTANCE = 6;
 
 /** A map without tiles: the overlays on a graticule. It needs no network and no key. */
-export function GridMap({
-  cameraBounds,
-  markers,
-  cells,
-  isInteractive,
-  theme,
-  onMarkerPress,
-  onCellPress,
-  onVisibleBoundsChange,
-}: Omit<MapViewProps, 'onLoad'>): ReactElement {
+export function GridMap(props: Omit<MapViewProps, 'onLoad'>): ReactElement {
+  const { cameraBounds, markers, cells, isInteractive, theme, onVisibleBoundsChange } = props;
   const { tw } = useTheme();
   const { t } = useTranslation('map');
   const { camera, handleLayout, moveCamera, finishMovement } = useMapCamera(
     cameraBounds,
     onVisibleBoundsChange,
   );
-
-  function selectOverlay(tap: ScreenPoint): void {
-    if (!camera) return;
-    const marker = findNearestMarker(camera, markers, tap);
-    const coordinates = projectToCoordinates(camera, tap);
-    const cell = cells.find(({ bounds }) => containsPoint(bounds, coordinates));
-    if (marker) onMarkerPress(marker.id);
-    else if (cell) onCellPress(cell.id);
-  }
 
   function zoomAtCenter(factor: number): void {
     moveCamera((current) =>
@@ -79,7 +56,9 @@ export function GridMap({
     .withTestId('map-tap')
     .enabled(isInteractive)
     .runOnJS(true)
-    .onStart(selectOverlay);
+    .onStart(
+      (point) => camera && pressOverlayAt(projectToCoordinates(camera, point), camera, props),
+    );
 
   return (
     <View testID="grid-map" onLayout={handleLayout} style={tw`flex-1 bg-surface`}>

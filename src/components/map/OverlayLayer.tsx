@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
-import { CELL_OPACITY, MARKER_GEOMETRY } from '../../constants/map';
+import { CELL_OPACITY } from '../../constants/map';
 import type { MapCell, MapMarker, RampColor } from '../../types/map';
 import type { Theme } from '../../types/theme';
 import { getRampColor } from '../../utils/colorRamps';
 import { containsPoint, getLongitudeSpan, intersectsBounds, scaleBounds } from '../../utils/geo';
 import { getVisibleBounds, projectToScreen, type MapCamera } from '../../utils/mapCamera';
+import { createSymbolPaths, DOT_OUTLINE_WIDTH, DOT_RADIUS } from '../../utils/markerSymbols';
 
 /** Keeps a marker whose center has just left the view. */
 const DRAWN_AREA_SCALE = 1.2;
@@ -37,7 +38,6 @@ export function OverlayLayer({ camera, markers, cells, theme }: OverlayLayerProp
       // A round line cap draws the dot.
       return { color: dot.color, path: `M${x.toFixed(1)} ${y.toFixed(1)}h0.01` };
     });
-  const { dotRadius, dotOutlineWidth } = MARKER_GEOMETRY;
 
   return (
     <>
@@ -46,8 +46,8 @@ export function OverlayLayer({ camera, markers, cells, theme }: OverlayLayerProp
       ))}
       {joinPathsByColor(dotShapes, theme).map(([color, path]) => (
         <G key={color} fill="none" strokeLinecap="round">
-          <Path d={path} stroke={theme.colors.secondary} strokeWidth={2 * dotRadius} />
-          <Path d={path} stroke={color} strokeWidth={2 * (dotRadius - dotOutlineWidth)} />
+          <Path d={path} stroke={theme.colors.secondary} strokeWidth={2 * DOT_RADIUS} />
+          <Path d={path} stroke={color} strokeWidth={2 * (DOT_RADIUS - DOT_OUTLINE_WIDTH)} />
         </G>
       ))}
       {drawnMarkers.map((marker) => {
@@ -55,7 +55,9 @@ export function OverlayLayer({ camera, markers, cells, theme }: OverlayLayerProp
         const { x, y } = projectToScreen(camera, marker);
         return (
           <G key={marker.id} transform={`translate(${x} ${y})`}>
-            <MarkerSymbol kind={marker.kind} theme={theme} />
+            {createSymbolPaths(marker.kind, theme).map((path) => (
+              <Path key={path.d} {...path} />
+            ))}
           </G>
         );
       })}
@@ -82,49 +84,4 @@ function joinPathsByColor(shapes: Shape[], theme: Theme): [color: string, path: 
     paths.set(color, (paths.get(color) ?? '') + shape.path);
   }
   return [...paths];
-}
-
-interface MarkerSymbolProps {
-  kind: Exclude<MapMarker['kind'], 'dot'>;
-  theme: Theme;
-}
-
-/** Centered on the origin. */
-function MarkerSymbol({ kind, theme: { colors } }: MarkerSymbolProps): ReactElement {
-  const geometry = MARKER_GEOMETRY;
-  switch (kind) {
-    case 'selection':
-      return (
-        <Circle
-          r={geometry.selectionRadius}
-          fill="none"
-          stroke={colors.text}
-          strokeWidth={geometry.selectionStrokeWidth}
-        />
-      );
-    case 'user':
-      return (
-        <>
-          <Circle r={geometry.userHaloRadius} fill={colors.seriesZ} fillOpacity={0.25} />
-          <Circle
-            r={geometry.userRadius}
-            fill={colors.seriesZ}
-            stroke={colors.surface}
-            strokeWidth={2}
-          />
-        </>
-      );
-    case 'waypoint':
-      return (
-        <>
-          <Circle
-            r={geometry.waypointRadius}
-            fill={colors.text}
-            stroke={colors.surface}
-            strokeWidth={2}
-          />
-          <Path d={geometry.waypointFlagPath} fill={colors.surface} />
-        </>
-      );
-  }
 }
