@@ -3,6 +3,7 @@ import { createStore } from 'jotai/vanilla';
 import type { Platform } from '../types/platform';
 import { createBackgroundReporter, type BackgroundReporter } from './background/backgroundReporter';
 import { createCalculationHistory, type CalculationHistory } from './calculator/calculationHistory';
+import { createCompass, type Compass } from './compass/compass';
 import type { CoreDependencies } from './coreDependencies';
 import { createCrowdService, type CrowdService } from './crowd/crowdService';
 import { createExportService, type ExportService } from './export/exportService';
@@ -28,6 +29,7 @@ export interface Services extends CoreDependencies {
   exporter: ExportService;
   calculations: CalculationHistory;
   crowd: CrowdService;
+  compass: Compass;
   spaceWeather: SpaceWeatherService;
 }
 
@@ -55,6 +57,7 @@ export function createServices(platform: Platform): Services {
     exporter: createExportService(dataServices),
     calculations: createCalculationHistory(core),
     crowd: createCrowdService(core),
+    compass: createCompass(dataServices),
     spaceWeather: createSpaceWeatherService(core),
   };
 }

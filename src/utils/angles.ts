@@ -15,3 +15,8 @@ export function normalizeBearing(degrees: number): number {
 export function normalizeSignedAngle(degrees: number): number {
   return degrees >= -180 && degrees < 180 ? degrees : normalizeBearing(degrees + 180) - 180;
 }
+
+/** Adds whole turns to `degrees`, so that the result is within 180° of `referenceDegrees`. */
+export function unwrapAngle(degrees: number, referenceDegrees: number): number {
+  return referenceDegrees + normalizeSignedAngle(degrees - referenceDegrees);
+}
