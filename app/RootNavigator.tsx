@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, type ReactElement } from 'react';
 
+import { PermissionRevokedDialog } from '../src/components/background/PermissionRevokedDialog';
 import { WelcomeSheet } from '../src/components/welcome/WelcomeSheet';
 import { useReducedMotion } from '../src/hooks/useReducedMotion';
 import { useTheme } from '../src/hooks/useTheme';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
       <WelcomeSheet />
+      <PermissionRevokedDialog />
     </NavigationContainer>
   );
 }

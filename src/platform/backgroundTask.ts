@@ -7,12 +7,6 @@ import { convertLocation, NATIVE_ACCURACIES } from './locationConversion';
 /** The operating system persists this name; a build that changes it loses the registration. */
 const TASK_NAME = 'background-reading';
 
-/**
- * Android delivers each fix with a varying delay. Without a margin about half of them would arrive
- * just under one interval after the previous one, too early for a reading.
- */
-const DELIVERY_MARGIN_MS = 15_000;
-
 /** Null when iOS reports a location error. */
 type TaskData = { locations: Location.LocationObject[] } | null;
 
@@ -29,7 +23,7 @@ export function createBackgroundTask(): BackgroundTask {
       Location.startLocationUpdatesAsync(TASK_NAME, {
         accuracy: NATIVE_ACCURACIES[accuracyMode],
         // Android only, and lost when a new process restores the task.
-        timeInterval: intervalMs + DELIVERY_MARGIN_MS,
+        timeInterval: intervalMs,
         distanceInterval: 0,
         // Android delivers background sensor events only under a foreground service.
         foregroundService: { notificationTitle, notificationBody },

@@ -37,6 +37,7 @@ export interface LocationProvider {
 }
 
 export interface BackgroundTaskOptions {
+  /** The requested time between fixes. They can arrive far more often. */
   intervalMs: number;
   accuracyMode: AccuracyMode;
   notificationTitle: string;
@@ -46,7 +47,7 @@ export interface BackgroundTaskOptions {
 export interface BackgroundTask {
   /** Call once, at module scope of the entry point. `handler` receives the newest fix. */
   define(handler: (fix: LocationFix) => Promise<void>): void;
-  /** Starts location updates, or replaces their options. */
+  /** Starts location updates, or replaces their options. Rejects on Android unless the app is active. */
   start(options: BackgroundTaskOptions): Promise<void>;
   /** Does nothing when the task is not started. */
   stop(): Promise<void>;
@@ -112,6 +113,7 @@ export interface DatePickerProps {
   minimumDate: string;
   maximumDate: string;
   theme: Theme;
+  /** An `inline` picker calls this on every change, also of only the month or the year. */
   onSelect: (date: string) => void;
   onCancel: () => void;
 }
