@@ -2,12 +2,25 @@ import { atom, type Atom } from 'jotai/vanilla';
 
 import type { Session } from '../../types/session';
 import type { CoreDependencies } from '../coreDependencies';
-import { CONTENT_KEY_PREFIX, getOwnerKey, getSessionKey, SESSION_KEY_PREFIX } from './sessionKeys';
+import {
+  CONTENT_KEY_PREFIX,
+  extractSessionId,
+  getSessionKey,
+  SESSION_KEY_PREFIX,
+} from './sessionKeys';
 import { convertToSession, sessionRecordSchema, type SessionRecord } from './sessionRecord';
+
+export interface SessionDamage {
+  /** Sessions that cannot be listed, because their record is unreadable. */
+  unreadableSessionCount: number;
+  /** Sessions in which a read has met an unreadable chunk, summary page or waypoint. */
+  damagedSessionIds: Set<string>;
+}
 
 /** The session records, and the list of them in memory. The caller serializes the writes. */
 export interface SessionIndex {
   sessionsAtom: Atom<Session[] | null>;
+  damageAtom: Atom<SessionDamage>;
   /** Reads the records on the first call of a process, and again after a failure. */
   listSessions(): Promise<Session[]>;
   findSession(sessionId: string): Promise<Session | null>;
@@ -17,6 +30,7 @@ export interface SessionIndex {
   /** Updates the list without a write. */
   publishRecord(record: SessionRecord): Session;
   removeRecord(sessionId: string): Promise<void>;
+  removeUnreadableRecords(): Promise<void>;
   removeAllRecords(): Promise<void>;
   /** Removes the content of every session that has no record, readable or not. */
   removeOrphanedContent(): Promise<void>;
@@ -24,6 +38,19 @@ export interface SessionIndex {
 
 function sortNewestFirst(sessions: Session[]): Session[] {
   return sessions.sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+}
+
+function filterKeys(keys: string[], prefix: string): string[] {
+  return keys.filter((key) => key.startsWith(prefix));
+}
+
+function describeDamage(unreadableKeys: string[]): SessionDamage {
+  return {
+    unreadableSessionCount: filterKeys(unreadableKeys, SESSION_KEY_PREFIX).length,
+    damagedSessionIds: new Set(
+      filterKeys(unreadableKeys, CONTENT_KEY_PREFIX).map(extractSessionId),
+    ),
+  };
 }
 
 export function createSessionIndex({ store, records }: CoreDependencies): SessionIndex {
@@ -64,8 +91,18 @@ export function createSessionIndex({ store, records }: CoreDependencies): Sessio
     return session;
   }
 
+  async function removeRecords(keys: string[]): Promise<void> {
+    try {
+      await records.removeRecords(keys);
+    } finally {
+      // The removal is not atomic, so some records may remain after a failure.
+      await loadSessions();
+    }
+  }
+
   return {
     sessionsAtom,
+    damageAtom: atom((get) => describeDamage(get(records.unreadableKeysAtom))),
     listSessions,
     findSession,
     publishRecord,
@@ -93,19 +130,21 @@ export function createSessionIndex({ store, records }: CoreDependencies): Sessio
       );
     },
 
-    async removeAllRecords() {
-      try {
-        await records.removeRecords(await records.listKeys(SESSION_KEY_PREFIX));
-      } finally {
-        // The removal is not atomic, so some records may remain after a failure.
-        await loadSessions();
-      }
+    async removeUnreadableRecords() {
+      // Read again first, so that a transient read error does not cost a session.
+      await loadSessions();
+      await removeRecords(filterKeys(store.get(records.unreadableKeysAtom), SESSION_KEY_PREFIX));
     },
+
+    removeAllRecords: async () => removeRecords(await records.listKeys(SESSION_KEY_PREFIX)),
 
     async removeOrphanedContent() {
       const contentKeys = await records.listKeys(CONTENT_KEY_PREFIX);
-      const sessionKeys = new Set(await records.listKeys(SESSION_KEY_PREFIX));
-      await records.removeRecords(contentKeys.filter((key) => !sessionKeys.has(getOwnerKey(key))));
+      const sessionKeys = await records.listKeys(SESSION_KEY_PREFIX);
+      const sessionIds = new Set(sessionKeys.map(extractSessionId));
+      await records.removeRecords(
+        contentKeys.filter((key) => !sessionIds.has(extractSessionId(key))),
+      );
     },
   };
 }

@@ -24,7 +24,7 @@ export function getWaypointKeyPrefix(sessionId: string): string {
   return `${getContentKeyPrefix(sessionId)}waypoint/`;
 }
 
-/** Returns the key of the session record that owns `contentKey`. */
-export function getOwnerKey(contentKey: string): string {
-  return getSessionKey(contentKey.split('/')[1]);
+/** Accepts the key of a session record or of its content. */
+export function extractSessionId(key: string): string {
+  return key.split('/')[1];
 }

@@ -8,7 +8,7 @@ import type { CoreDependencies } from '../coreDependencies';
 import { createChunkStore, READINGS_PER_CHUNK } from './chunkStore';
 import type { ChunkSummary } from './chunkSummary';
 import { encodeReading } from './readingRow';
-import { createSessionIndex } from './sessionIndex';
+import { createSessionIndex, type SessionDamage } from './sessionIndex';
 import { getSessionKey } from './sessionKeys';
 import {
   addPendingRows,
@@ -36,6 +36,7 @@ const waypointNoteSchema = z.string().max(MAX_WAYPOINT_NOTE_LENGTH);
 export interface SessionRepository {
   /** Newest first. Null until loaded. */
   sessionsAtom: Atom<Session[] | null>;
+  damageAtom: Atom<SessionDamage>;
   listSessions(): Promise<Session[]>;
   findSession(sessionId: string): Promise<Session | null>;
   /** Rejects when a record with the ID exists, even an unreadable one. */
@@ -60,6 +61,7 @@ export interface SessionRepository {
   updateShareProgress(sessionId: string, changes: Partial<ShareProgress>): Promise<void>;
   /** Only removes keys, so it works in a full store. */
   deleteSession(sessionId: string): Promise<void>;
+  deleteUnreadableSessions(): Promise<void>;
   /** Also deletes unreadable sessions. */
   deleteAllSessions(): Promise<void>;
   /**
@@ -125,6 +127,11 @@ export function createSessionRepository(dependencies: CoreDependencies): Session
     });
   }
 
+  /** Content goes last: if the process dies in between, the next launch removes the orphans. */
+  function enqueueDeletion(removeRecords: () => Promise<void>): Promise<void> {
+    return enqueueWrite(() => removeRecords().then(index.removeOrphanedContent));
+  }
+
   async function writeClosedRecord(record: SessionRecord): Promise<Session> {
     // Published first: the session has ended even if a full store rejects the write.
     index.publishRecord(record);
@@ -134,6 +141,7 @@ export function createSessionRepository(dependencies: CoreDependencies): Session
 
   return {
     sessionsAtom: index.sessionsAtom,
+    damageAtom: index.damageAtom,
     listSessions: index.listSessions,
     findSession: index.findSession,
     listWaypoints: waypoints.listWaypoints,
@@ -183,17 +191,9 @@ export function createSessionRepository(dependencies: CoreDependencies): Session
         await index.writeRecord({ ...record, share });
       }),
 
-    deleteSession: (sessionId) =>
-      enqueueWrite(async () => {
-        await index.removeRecord(sessionId);
-        await index.removeOrphanedContent();
-      }),
-
-    deleteAllSessions: () =>
-      enqueueWrite(async () => {
-        await index.removeAllRecords();
-        await index.removeOrphanedContent();
-      }),
+    deleteSession: (sessionId) => enqueueDeletion(() => index.removeRecord(sessionId)),
+    deleteUnreadableSessions: () => enqueueDeletion(index.removeUnreadableRecords),
+    deleteAllSessions: () => enqueueDeletion(index.removeAllRecords),
 
     readChunkSummaries: async (sessionId) =>
       chunks.readSummaries(await index.readRecord(sessionId)),
