@@ -11,6 +11,7 @@ import { Icon } from '../../src/components/ui/Icon';
 import { FONT_FAMILIES } from '../../src/constants/fonts';
 import { useServices } from '../../src/hooks/useServices';
 import { useTheme } from '../../src/hooks/useTheme';
+import { useUnreadableSettingsToast } from '../../src/hooks/useUnreadableSettingsToast';
 import type { TabParamList } from '../../src/types/navigation';
 import { CalculatorScreen } from './CalculatorScreen';
 import { CompassScreen } from './CompassScreen';
@@ -42,6 +43,7 @@ export function TabNavigator(): ReactElement {
   const { colors, tw } = useTheme();
   const insets = useSafeAreaInsets();
   const isRecording = useAtomValue(useServices().recorder.isRecordingAtom);
+  useUnreadableSettingsToast();
 
   return (
     <Tab.Navigator

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EDITION_NAMES, EDITIONS, getEditionForTime } from '../../geomagnetism/editions';
+import { useServices } from '../../hooks/useServices';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+
+export function ModelEditionsCard(): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation('about');
+  const currentEdition = getEditionForTime(useServices().platform.clock.getTimeMs());
+  return (
+    <Card style={tw`gap-3`}>
+      {EDITION_NAMES.map((edition) => (
+        <View key={edition} accessible style={tw`flex-row flex-wrap items-center gap-x-3`}>
+          <AppText variant="heading" isNumeric>
+            {edition}
+          </AppText>
+          <AppText variant="caption" color="secondary" isNumeric style={tw`grow`}>
+            {t('models.years', {
+              firstYear: EDITIONS[edition].firstDate.slice(0, 4),
+              lastYear: EDITIONS[edition].lastDate.slice(0, 4),
+            })}
+          </AppText>
+          {edition === currentEdition && <Badge tone="success" label={t('models.inUse')} />}
+        </View>
+      ))}
+      <Divider />
+      <AppText variant="caption" color="secondary">
+        {t('models.credit')}
+      </AppText>
+    </Card>
+  );
+}
