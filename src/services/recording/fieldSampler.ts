@@ -7,6 +7,9 @@ import type { SensorSample } from '../../types/platform';
 /** A shorter part of an interval has too few samples to be worth a reading. */
 const MIN_PARTIAL_INTERVAL_MS = 1000;
 
+/** A screen that has had no result for this long says that the sensor delivers no data. */
+export const SENSOR_TIMEOUT_MS = 3000;
+
 export interface FieldSampler {
   /**
    * Returns the filtered field of the interval that `sample` is the first to lie beyond. Returns
