@@ -63,7 +63,7 @@ module.exports = defineConfig([
     // The `lib` setting in tsconfig.json rejects the other APIs that Hermes lacks.
     files: PHONE_FILES,
     rules: {
-      'no-restricted-globals': ['error', 'crypto'],
+      'no-restricted-globals': ['error', 'Buffer', 'crypto', 'structuredClone'],
       'no-restricted-properties': [
         'error',
         ...[
@@ -73,7 +73,10 @@ module.exports = defineConfig([
           'DisplayNames',
           'Segmenter',
           'Locale',
+          'supportedValuesOf',
         ].map((property) => ({ object: 'Intl', property, message: 'Hermes lacks it.' })),
+        { object: 'globalThis', property: 'crypto', message: 'Hermes lacks it.' },
+        { property: 'formatRange', message: 'Hermes lacks it.' },
         { property: 'formatToParts', message: 'Hermes on iOS lacks it.' },
       ],
       'no-restricted-syntax': [
