@@ -9,9 +9,15 @@ export interface ShareProgress {
   state: ShareState;
   /** Readings with a lower sequence number need no further upload. */
   nextSequence: number;
+  /** Readings below `nextSequence` that were withheld: cancelled, or older than auto-share. */
+  skippedReadingCount: number;
+  /** Readings below `nextSequence` that were left out because their chunk is unreadable. */
+  unreadableReadingCount: number;
   failedAttemptCount: number;
   /** ISO time of the next retry, or null when an attempt is due at once. */
   nextAttemptAt: string | null;
+  /** True when the phone had no network at the last failed attempt. */
+  hasFailedOffline: boolean;
   /** True when auto-share, not the user, queued the upload. */
   isAutomatic: boolean;
 }

@@ -16,8 +16,11 @@ export const sessionRecordSchema = z
     share: z.object({
       state: z.enum(['local', 'queued', 'uploaded', 'failed']),
       nextSequence: z.int().nonnegative(),
+      skippedReadingCount: z.int().nonnegative(),
+      unreadableReadingCount: z.int().nonnegative(),
       failedAttemptCount: z.int().nonnegative(),
       nextAttemptAt: z.iso.datetime().nullable(),
+      hasFailedOffline: z.boolean(),
       isAutomatic: z.boolean(),
     }),
     readingCount: z.int().nonnegative(),
@@ -43,8 +46,11 @@ export function createSessionRecord(newSession: NewSession): SessionRecord {
     share: {
       state: 'local',
       nextSequence: 0,
+      skippedReadingCount: 0,
+      unreadableReadingCount: 0,
       failedAttemptCount: 0,
       nextAttemptAt: null,
+      hasFailedOffline: false,
       isAutomatic: false,
     },
     readingCount: 0,
