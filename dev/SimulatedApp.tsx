@@ -7,7 +7,12 @@ import { seedScenario } from './demo/seedScenario';
 import type { Scenario } from './scenario';
 import { createSimulatedPhone } from './simulation/simulatedPhone';
 
-const PHONE_FRAME_STYLE: ViewStyle = { flex: 1, width: '100%', maxWidth: 430, alignSelf: 'center' };
+const PHONE_FRAME_STYLE: ViewStyle = {
+  flex: 1,
+  width: '100%',
+  maxWidth: 430,
+  marginHorizontal: 'auto',
+};
 
 export function SimulatedApp({ scenario }: { scenario: Scenario }): ReactElement {
   const [launch, setLaunch] = useState<{ id: string; services: Services }>();

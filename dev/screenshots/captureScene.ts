@@ -36,6 +36,8 @@ async function openPage(browser: Browser, layout: Layout): Promise<Page> {
   });
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: layout.safeAreaInsets });
+  // Keeps a development server from reloading the page when a file changes.
+  await page.routeWebSocket(/.*/, () => {});
   // tsx wraps named functions in `__name(...)`, which functions that run in the page then call.
   await page.addInitScript('globalThis.__name = (target) => target');
   if (layout.hasLargeText) await page.addInitScript(emulateLargeText);
