@@ -1,0 +1,50 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StackHeader } from '../src/components/navigation/StackHeader';
+import { SessionActions } from '../src/components/sessions/SessionActions';
+import { SessionContent } from '../src/components/sessions/SessionContent';
+import { SessionFooter } from '../src/components/sessions/SessionFooter';
+import { SessionTotals } from '../src/components/sessions/SessionTotals';
+import { ShareStatus } from '../src/components/sharing/ShareStatus';
+import { EmptyState } from '../src/components/ui/EmptyState';
+import { IconCircle } from '../src/components/ui/IconCircle';
+import { Screen } from '../src/components/ui/Screen';
+import { useServices } from '../src/hooks/useServices';
+import type { RootStackParamList } from '../src/types/navigation';
+
+export function SessionDetailScreen({
+  route,
+  navigation,
+}: StackScreenProps<RootStackParamList, 'SessionDetail'>): ReactElement {
+  const { t } = useTranslation('session');
+  const sessions = useAtomValue(useServices().sessions.sessionsAtom);
+  const session = sessions?.find(({ id }) => id === route.params.sessionId);
+
+  if (!session) {
+    return (
+      <Screen header={<StackHeader title={t('title')} />}>
+        <EmptyState
+          illustration={<IconCircle name="trash-outline" tone="secondary" size={64} />}
+          title={t('deleted.title')}
+          description={t('deleted.description')}
+          action={{ label: t('deleted.action'), onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      key={session.id}
+      header={<StackHeader title={session.name} actions={<SessionActions session={session} />} />}
+      footer={session.readingCount > 0 && <SessionFooter session={session} />}
+    >
+      <SessionTotals session={session} />
+      <ShareStatus session={session} />
+      <SessionContent session={session} />
+    </Screen>
+  );
+}

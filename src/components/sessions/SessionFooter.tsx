@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSessionExport } from '../../hooks/useSessionExport';
+import { useTheme } from '../../hooks/useTheme';
+import type { Session } from '../../types/session';
+import { ExportFormatSheet } from '../export/ExportFormatSheet';
+import { ExportProgress } from '../export/ExportProgress';
+import { ShareButton } from '../sharing/ShareButton';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+export function SessionFooter({ session }: { session: Session }): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation('session');
+  const sessionExport = useSessionExport(session.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isExporting = sessionExport.activeFormat !== null;
+
+  return (
+    <>
+      <ExportProgress sessionExport={sessionExport} />
+      <ButtonRow>
+        <View style={tw`grow flex-row`}>
+          <Button
+            variant="secondary"
+            icon="download-outline"
+            label={t('exportCsv')}
+            isDisabled={isExporting}
+            onPress={() => sessionExport.startExport('csv')}
+            style={tw`shrink grow rounded-r-none`}
+          />
+          <Touchable
+            aria-label={t('moreFormats')}
+            disabled={isExporting}
+            onPress={() => setIsSheetOpen(true)}
+            style={tw`items-center justify-center rounded-r-xl border border-l-0 border-border bg-surface`}
+          >
+            <Icon name="chevron-up" />
+          </Touchable>
+        </View>
+        <ShareButton session={session} />
+      </ButtonRow>
+      {isSheetOpen && (
+        <ExportFormatSheet
+          onSelect={sessionExport.startExport}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

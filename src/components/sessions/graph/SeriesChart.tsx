@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LineChart } from 'react-native-chart-kit/v2';
+
+import { FONT_FAMILIES } from '../../../constants/fonts';
+import { useTheme } from '../../../hooks/useTheme';
+import type { GraphData } from '../../../services/analysis/graphData';
+import type { ValueAxis } from '../../../utils/valueAxis';
+import { AXIS_FONT_SIZE } from './AxisLabel';
+import { listValues, type GraphSeries } from './graphSeries';
+
+/** What chart-kit leaves around its plot when it draws no axis labels. It has no setting for it. */
+const CHART_PADDING = { top: 16, right: 18, bottom: 12, left: 10 };
+
+type ChartRow = {
+  timeMs: number;
+  value?: number | null;
+  reference?: number | null;
+  /** Set for a reading between two gaps, which no line shows. */
+  isolatedValue?: number | null;
+};
+
+/** A row without values breaks the lines. Those at both ends fix the time domain. */
+function createRows({ timeRange, segments }: GraphData, series: GraphSeries): ChartRow[] {
+  const segmentRows = segments.flatMap((segment) => [
+    ...segment.map((reading) => ({
+      timeMs: reading.timeMs,
+      value: series.getValue(reading),
+      reference: series.getReferenceValue?.(reading),
+      isolatedValue: segment.length === 1 ? series.getValue(reading) : null,
+    })),
+    { timeMs: timeRange.endMs },
+  ]);
+  return [{ timeMs: timeRange.startMs }, ...segmentRows, { timeMs: timeRange.endMs }];
+}
+
+interface SeriesChartProps {
+  data: GraphData;
+  series: GraphSeries;
+  axis: ValueAxis;
+  /** The size of the plot, which exactly covers the parent view. */
+  width: number;
+  height: number;
+}
+
+/** The grid and the lines. The labels are ours, because chart-kit's ticks crowd a short panel. */
+export function SeriesChart({ data, series, axis, width, height }: SeriesChartProps): ReactElement {
+  const { tw, colors } = useTheme();
+  const { t } = useTranslation('session');
+  const { top, right, bottom, left } = CHART_PADDING;
+  const color = colors[series.tone];
+
+  const gridLines = axis.ticks.map((y) => ({ y, color: colors.border }));
+  const modelValues =
+    series.name === 'f' ? listValues(data.segments.flat(), (reading) => reading.modelF) : [];
+  const modelLabel = modelValues.slice(0, 1).map((y) => ({
+    y,
+    opacity: 0,
+    label: t('graph.modelF'),
+    labelPosition: 'start' as const,
+    labelContainer: { backgroundColor: colors.surface },
+  }));
+
+  return (
+    <View pointerEvents="none" style={[tw`absolute`, { top: -top, left: -left }]}>
+      <LineChart
+        testID={`chart-${series.name}`}
+        accessibilityLabel={t(`graph.series.${series.name}`)}
+        width={left + width + right}
+        height={top + height + bottom}
+        data={createRows(data, series)}
+        xKey="timeMs"
+        series={[
+          { yKey: 'reference', color: colors.secondary, strokeWidth: 1, strokeDasharray: [4, 4] },
+          { yKey: 'value', color, strokeWidth: 1.5 },
+          { yKey: 'isolatedValue', color, dot: { radius: 2.5, fill: color, strokeWidth: 0 } },
+        ]}
+        yDomain={[axis.min, axis.max]}
+        referenceLines={[...gridLines, ...modelLabel]}
+        decimation={false}
+        showDots={false}
+        legend={false}
+        labelStrategy="hide"
+        formatXLabel={() => ''}
+        formatYLabel={() => ''}
+        yAxisLabelWidth={0}
+        theme={{
+          background: 'transparent',
+          plotBackground: 'transparent',
+          mutedText: colors.secondary,
+          typography: { fontFamily: FONT_FAMILIES.regular, axisLabelSize: AXIS_FONT_SIZE },
+        }}
+      />
+    </View>
+  );
+}

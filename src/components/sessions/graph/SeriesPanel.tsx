@@ -1,0 +1,134 @@
+import { useAtomValue, type Atom } from 'jotai';
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type LayoutRectangle } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { useFieldFormat } from '../../../hooks/useFieldFormat';
+import { useTheme } from '../../../hooks/useTheme';
+import type { GraphData } from '../../../services/analysis/graphData';
+import { containsTime, getTimeFraction } from '../../../services/analysis/timeRange';
+import type { Reading } from '../../../types/session';
+import { clamp } from '../../../utils/numbers';
+import { computeValueAxis, type ValueAxis } from '../../../utils/valueAxis';
+import { Quantity } from '../../ui/Quantity';
+import { SeriesLabel } from '../../ui/SeriesLabel';
+import { AXIS_FONT_SIZE, AxisLabel, VALUE_AXIS_WIDTH } from './AxisLabel';
+import { listValues, type GraphSeries } from './graphSeries';
+import { SeriesChart } from './SeriesChart';
+
+/** Keeps the sensor's noise from filling the panel when the field is constant. */
+const MIN_AXIS_SPAN_NT = 200;
+const MAIN_LAYOUT = { minTickCount: 3, style: { flexGrow: 2, minHeight: 96 } };
+const SECONDARY_LAYOUT = { minTickCount: 2, style: { flexGrow: 1, minHeight: 52 } };
+
+interface SeriesPanelProps {
+  data: GraphData;
+  series: GraphSeries;
+  selectedReadingAtom: Atom<Reading>;
+}
+
+/** 0 at the top of the plot, 1 at its bottom. */
+function getAxisFraction({ min, max }: ValueAxis, value: number): number {
+  return clamp((max - value) / (max - min), 0, 1);
+}
+
+/** One series on its own scale. Memoized: a selection re-renders only the value and the cursor. */
+export const SeriesPanel = memo(function SeriesPanel(props: SeriesPanelProps): ReactElement {
+  const { data, series } = props;
+  const { tw } = useTheme();
+  const { t } = useTranslation('session');
+  const formatField = useFieldFormat();
+  const [size, setSize] = useState<LayoutRectangle | null>(null);
+
+  const { minTickCount, style } = series.getReferenceValue ? MAIN_LAYOUT : SECONDARY_LAYOUT;
+  const readings = data.segments.flat();
+  const values = [
+    ...listValues(readings, series.getValue),
+    ...listValues(readings, (reading) => series.getReferenceValue?.(reading) ?? null),
+  ];
+  const axis = computeValueAxis(values, { minSpan: MIN_AXIS_SPAN_NT, minTickCount });
+
+  return (
+    <>
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
+        <SeriesLabel label={t(`graph.series.${series.name}`)} color={series.tone} />
+        <SelectedValue {...props} />
+      </View>
+      <View
+        testID="series-plot"
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        style={[tw`my-1.5`, style, { marginLeft: VALUE_AXIS_WIDTH }]}
+      >
+        {size && (
+          <>
+            <Svg
+              width={VALUE_AXIS_WIDTH}
+              height={size.height + 2 * AXIS_FONT_SIZE}
+              style={[tw`absolute`, { left: -VALUE_AXIS_WIDTH, top: -AXIS_FONT_SIZE }]}
+            >
+              {axis.ticks.map((tick) => (
+                <AxisLabel
+                  key={tick}
+                  x={VALUE_AXIS_WIDTH - 5}
+                  y={getAxisFraction(axis, tick) * size.height + 1.35 * AXIS_FONT_SIZE}
+                  textAnchor="end"
+                >
+                  {formatField(tick, series.name)}
+                </AxisLabel>
+              ))}
+            </Svg>
+            <SeriesChart
+              data={data}
+              series={series}
+              axis={axis}
+              width={size.width}
+              height={size.height}
+            />
+          </>
+        )}
+        <Cursor {...props} axis={axis} />
+      </View>
+    </>
+  );
+});
+
+function SelectedValue({ series, selectedReadingAtom }: SeriesPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const formatField = useFieldFormat();
+  const value = series.getValue(useAtomValue(selectedReadingAtom));
+  return (
+    <Quantity
+      value={formatField(value, series.name)}
+      unit={t('nanotesla')}
+      variant="captionStrong"
+    />
+  );
+}
+
+function Cursor({
+  data: { timeRange },
+  series,
+  selectedReadingAtom,
+  axis,
+}: SeriesPanelProps & { axis: ValueAxis }): ReactElement | null {
+  const { tw } = useTheme();
+  const reading = useAtomValue(selectedReadingAtom);
+  if (!containsTime(timeRange, reading.timeMs)) return null;
+
+  const value = series.getValue(reading);
+  const left = `${100 * getTimeFraction(timeRange, reading.timeMs)}%` as const;
+  return (
+    <>
+      <View style={[tw`absolute inset-y-0 w-px bg-secondary opacity-70`, { left }]} />
+      {value !== null && (
+        <View
+          style={[
+            tw`absolute -ml-1 -mt-[5px] h-2.5 w-2.5 rounded-full border-2 border-surface bg-${series.tone}`,
+            { left, top: `${100 * getAxisFraction(axis, value)}%` },
+          ]}
+        />
+      )}
+    </>
+  );
+}
