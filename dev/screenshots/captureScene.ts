@@ -25,12 +25,13 @@ export interface CaptureOptions {
   previewUrl: string;
   outputDirectory: string;
   themeNames: ThemeName[];
+  pixelRatio: number;
 }
 
-async function openPage(browser: Browser, layout: Layout): Promise<Page> {
+async function openPage(browser: Browser, layout: Layout, pixelRatio: number): Promise<Page> {
   const page = await browser.newPage({
     viewport: layout.viewport,
-    deviceScaleFactor: 2,
+    deviceScaleFactor: pixelRatio,
     locale: 'en-GB',
     timezoneId: 'UTC',
   });
@@ -55,10 +56,10 @@ function selectTheme(themePreference: ThemeName): Promise<void> {
 export async function captureScene(
   scene: Scene,
   layoutName: LayoutName,
-  { browser, previewUrl, outputDirectory, themeNames }: CaptureOptions,
+  { browser, previewUrl, outputDirectory, themeNames, pixelRatio }: CaptureOptions,
 ): Promise<string[]> {
   const problems: string[] = [];
-  const page = await openPage(browser, LAYOUTS[layoutName]);
+  const page = await openPage(browser, LAYOUTS[layoutName], pixelRatio);
   page.on('pageerror', (error) => problems.push(`uncaught error: ${error.message}`));
   const saveScreenshot = (suffix: string): Promise<Buffer> =>
     page.screenshot({

@@ -20,6 +20,7 @@ const { values: options } = parseArgs({
     filter: { type: 'string', default: '' },
     themes: { type: 'string', default: 'light,dark,night' },
     layouts: { type: 'string', default: 'regular,small,large-text' },
+    'pixel-ratio': { type: 'string', default: '1' },
   },
 });
 
@@ -44,6 +45,7 @@ async function captureScenes(): Promise<void> {
     previewUrl: preview.url,
     outputDirectory: OUTPUT_DIRECTORY,
     themeNames,
+    pixelRatio: Number(options['pixel-ratio']),
   };
 
   await Promise.all(

@@ -24,7 +24,11 @@ export function AppSettingsCard(): ReactElement {
       <ListRow
         icon="color-palette"
         title={t('appearance.title')}
-        description={t(`appearance.${themePreference}.description`)}
+        description={
+          themePreference === 'system'
+            ? t('appearance.system.description')
+            : t(`appearance.${themePreference}.name`)
+        }
         onPress={() => navigation.navigate('Appearance')}
       />
       <Divider />

@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../hooks/useTheme';
 
+const CONTENT_PADDING = 12;
+
 interface ScreenProps {
   header: ReactNode;
   children: ReactNode;
@@ -26,11 +28,13 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const scrollsUnderHomeBar = isScrollable && !footer;
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingBottom: scrollsUnderHomeBar ? 0 : bottomInset,
   };
 
   return (
@@ -42,7 +46,10 @@ export function Screen({
           <ScrollView
             ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={tw`grow gap-3 px-4 pb-3`}
+            contentContainerStyle={[
+              tw`grow gap-3 px-4`,
+              { paddingBottom: CONTENT_PADDING + (scrollsUnderHomeBar ? bottomInset : 0) },
+            ]}
           >
             {children}
           </ScrollView>
