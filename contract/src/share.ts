@@ -41,11 +41,25 @@ export const sharedReadingSchema = z.object({
   quality: z.enum(['good', 'fair', 'poor']),
 });
 
+/** Stops at the first invalid reading. `z.array` would spend up to 80,000 issues on one request. */
+function parseReadings(values: unknown[], context: z.RefinementCtx): SharedReading[] {
+  const readings: SharedReading[] = [];
+  for (const value of values) {
+    const result = sharedReadingSchema.safeParse(value);
+    if (!result.success) {
+      const [{ message, path }] = result.error.issues;
+      context.addIssue({ code: 'custom', message, path: [readings.length, ...path] });
+      return z.NEVER;
+    }
+    readings.push(result.data);
+  }
+  return readings;
+}
+
 export const shareRequestSchema = z.object({
   contributorId: z.guid(),
   sessionId: idSchema,
-  // The length is checked first, so that the elements of an oversized array are never validated.
-  readings: z.array(z.unknown()).max(MAX_SHARE_READING_COUNT).pipe(z.array(sharedReadingSchema)),
+  readings: z.array(z.unknown()).max(MAX_SHARE_READING_COUNT).transform(parseReadings),
 });
 
 export const shareResponseSchema = z.object({ accepted: z.int().min(0) });

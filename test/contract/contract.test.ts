@@ -57,6 +57,12 @@ describe('a share request', () => {
     expect(findInvalidPaths({ ...createShareRequest(), readings })).toEqual(['readings']);
   });
 
+  it('is refused at its first invalid reading', () => {
+    const request = createShareRequest([{}, { f: -1 }, { h: -1 }]);
+
+    expect(findInvalidPaths(request)).toEqual(['readings.1.f']);
+  });
+
   it('loses the fields that the contract does not list', () => {
     const readings = [{ ...createReading(), note: 'Home' }];
 

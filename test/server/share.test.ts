@@ -154,6 +154,13 @@ describe('an invalid request', () => {
     expect((await server.postShare({ ...createShareRequest(), padding })).status).toBe(413);
   });
 
+  it('gets its 413 on an open connection, so that a client that is still sending can read it', async () => {
+    const response = await server.postText(' '.repeat(5 * MAX_SHARE_BODY_BYTES));
+
+    expect(response.status).toBe(413);
+    expect(response.headers.get('connection')).not.toBe('close');
+  });
+
   const validBody = JSON.stringify(createShareRequest());
   const nestedArrays = '['.repeat(200_000) + ']'.repeat(200_000);
 

@@ -24,6 +24,11 @@ export function handleError(
     // The rate limiter has set `Retry-After` to the end of its window.
     return reply.code(503).send({ message: error.message });
   }
+  if (error.statusCode === 413) {
+    // Closing the connection during the upload would give the client a write error instead of this
+    // response. Node discards the rest of the body, for no longer than the request timeout.
+    reply.removeHeader('connection');
+  }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return reply.code(error.statusCode).send({ message: error.message });
   }

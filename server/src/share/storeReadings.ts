@@ -12,9 +12,14 @@ export async function storeReadings(
   database: Database,
   { contributorId, sessionId, readings }: ShareRequest,
 ): Promise<void> {
-  const buildNumberArray = (
+  // An array literal is a JSON array in braces. pg would quote and escape every number, which is
+  // much slower.
+  function buildNumberArray(
     getValue: (reading: SharedReading) => number | null,
-  ): RawBuilder<unknown> => sql`${readings.map(getValue)}::float8[]`;
+  ): RawBuilder<unknown> {
+    const arrayLiteral = `{${JSON.stringify(readings.map(getValue)).slice(1, -1)}}`;
+    return sql`${arrayLiteral}::float8[]`;
+  }
 
   await sql`
     with new_readings as (
