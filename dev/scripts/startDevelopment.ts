@@ -30,12 +30,18 @@ async function tryStartApi(): Promise<DevelopmentApi | null> {
   }
 }
 
-/** Runs Expo, which prints the preview's address, until it exits. Returns its exit code. */
+/** Runs Expo with this script's arguments. Expo prints the preview's address. Returns its exit code. */
 async function runPreview(apiUrl: string | undefined): Promise<number> {
   const expoArguments = ['start', DEV_DIRECTORY, ...process.argv.slice(2)];
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: apiUrl ?? '' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      // Skips the download of the native debugger, which a browser preview does not use.
+      EXPO_UNSTABLE_HEADLESS: '1',
+      EXPO_PUBLIC_API_URL: apiUrl ?? '',
+    },
   });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
     process.on(signal, () => expo.kill(signal));
