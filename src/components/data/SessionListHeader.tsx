@@ -28,7 +28,7 @@ export function SessionListHeader({
     <View style={tw`gap-3 pb-3`}>
       {sessions.length > 0 && (
         <View style={tw`-mb-1.5 flex-row flex-wrap items-center justify-between gap-x-3`}>
-          <AppText variant="caption" color="secondary" isNumeric style={tw`shrink`}>
+          <AppText variant="caption" color="secondary" isNumeric style={tw`min-w-[40%] flex-1`}>
             {t('totals', {
               sessions: t('sessionCount', { count: sessions.length }),
               readings: t('common:readingCount', { count: readingCount }),
