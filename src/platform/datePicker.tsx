@@ -1,9 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import type { DatePicker, DatePickerProps } from '../types/platform';
+import { toCalendarDate } from '../utils/parseCalendarDate';
 
 interface NativeDateProps {
   value: Date;
@@ -23,7 +24,7 @@ function convertProps({
     value: parseISO(date),
     minimumDate: parseISO(minimumDate),
     maximumDate: parseISO(maximumDate),
-    onValueChange: (_event, selectedDate) => onSelect(format(selectedDate, 'yyyy-MM-dd')),
+    onValueChange: (_event, selectedDate) => onSelect(toCalendarDate(selectedDate)),
   };
 }
 
