@@ -4,11 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
 import { MAX_SESSION_NAME_LENGTH } from '../../services/sessions/sessionRepository';
 import type { Session } from '../../types/session';
+import { DeletionDialog } from '../data/DeletionDialog';
 import { AppText } from '../ui/AppText';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
 import { PromptDialog } from '../ui/PromptDialog';
 
@@ -17,24 +16,14 @@ export function SessionActions({ session }: { session: Session }): ReactElement 
   const { t } = useTranslation(['session', 'common']);
   const { sessions, recorder } = useServices();
   const navigation = useNavigation();
-  const showToast = useToast();
   const isRecording = useAtomValue(recorder.activeSessionIdAtom) === session.id;
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
-  const [isDeleting, setIsDeleting] = useState(false);
 
   // An export or upload of the session ends by itself once the session is gone.
   async function deleteSession(): Promise<void> {
-    setIsDeleting(true);
-    try {
-      if (isRecording) await recorder.abortRecording();
-      await sessions.deleteSession(session.id);
-      showToast({ tone: 'success', message: t('delete.done') });
-      navigation.goBack();
-    } catch {
-      showToast({ tone: 'danger', message: t('delete.failed') });
-      setIsDeleting(false);
-      setDialog(null);
-    }
+    if (isRecording) await recorder.abortRecording();
+    await sessions.deleteSession(session.id);
+    navigation.goBack();
   }
 
   return (
@@ -58,20 +47,19 @@ export function SessionActions({ session }: { session: Session }): ReactElement 
         />
       )}
       {dialog === 'delete' && (
-        <ConfirmDialog
+        <DeletionDialog
           title={t('delete.title')}
           message={t('delete.message', { name: session.name })}
           confirmLabel={t('common:actions.delete')}
-          isDestructive
-          isBusy={isDeleting}
-          onConfirm={() => void deleteSession()}
-          onCancel={() => setDialog(null)}
+          successMessage={t('delete.done')}
+          deleteData={deleteSession}
+          onClose={() => setDialog(null)}
         >
           {isRecording && <AppText color="secondary">{t('delete.stopsRecording')}</AppText>}
           {session.share.state !== 'local' && (
             <AppText color="secondary">{t('delete.keepsShared')}</AppText>
           )}
-        </ConfirmDialog>
+        </DeletionDialog>
       )}
     </>
   );

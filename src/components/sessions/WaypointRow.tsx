@@ -4,11 +4,10 @@ import { View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
-import { useToast } from '../../hooks/useToast';
 import type { NumberedWaypoint, WaypointList } from '../../hooks/useWaypoints';
 import { MAX_WAYPOINT_NOTE_LENGTH } from '../../services/sessions/sessionRepository';
+import { DeletionDialog } from '../data/DeletionDialog';
 import { AppText } from '../ui/AppText';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
 import { IconCircle } from '../ui/IconCircle';
 import { PromptDialog } from '../ui/PromptDialog';
@@ -23,17 +22,9 @@ export function WaypointRow({ waypoint, waypoints }: WaypointRowProps): ReactEle
   const { tw } = useTheme();
   const { t } = useTranslation(['session', 'common']);
   const { formatTimeWithSeconds } = useFormatter();
-  const showToast = useToast();
   const [dialog, setDialog] = useState<'note' | 'delete' | null>(null);
   const { number, note, timeMs } = waypoint;
   const name = t('markers.name', { number });
-
-  function deleteWaypoint(): void {
-    setDialog(null);
-    waypoints
-      .deleteWaypoint(waypoint)
-      .catch(() => showToast({ tone: 'danger', message: t('markers.deleteFailed') }));
-  }
 
   return (
     <View style={tw`-mr-2.5 flex-row items-center`}>
@@ -70,13 +61,13 @@ export function WaypointRow({ waypoint, waypoints }: WaypointRowProps): ReactEle
         />
       )}
       {dialog === 'delete' && (
-        <ConfirmDialog
+        <DeletionDialog
           title={t('markers.deleteTitle', { number })}
           message={t('markers.deleteMessage')}
           confirmLabel={t('common:actions.delete')}
-          isDestructive
-          onConfirm={deleteWaypoint}
-          onCancel={() => setDialog(null)}
+          successMessage={t('markers.deleted')}
+          deleteData={() => waypoints.deleteWaypoint(waypoint)}
+          onClose={() => setDialog(null)}
         />
       )}
     </View>
