@@ -1,16 +1,16 @@
-import { isValid, lightFormat, parse } from 'date-fns';
+import { isMatch, isValid, lightFormat, parse } from 'date-fns';
 
 import type { ParseResult } from '../types/parsing';
 import { normalizeTypedText } from './typedText';
 
 export type DateErrorCode = 'empty' | 'malformed' | 'ambiguousOrder' | 'nonexistent';
 
-const MONTH_NAME = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const MONTH_NAME = '[a-z]{3,}';
 
 /** The patterns require four-digit years and three-letter months; date-fns would accept less. */
 const NOTATIONS = [
   { pattern: /^\d{4} \d\d? \d\d?$/, formats: ['yyyy M d'] },
-  { pattern: /^\d{8}$/, formats: ['yyyyMMdd'] },
+  { pattern: /^20\d{6}$/, formats: ['yyyyMMdd'] },
   { pattern: /^\d\d? \d\d? \d{4}$/, formats: ['d M yyyy', 'M d yyyy'] },
   { pattern: new RegExp(`^\\d\\d? ${MONTH_NAME} \\d{4}$`), formats: ['d MMMM yyyy'] },
   { pattern: new RegExp(`^${MONTH_NAME} \\d\\d? \\d{4}$`), formats: ['MMMM d yyyy'] },
@@ -38,7 +38,10 @@ export function parseCalendarDate(text: string): ParseResult<{ date: string }, D
   if (dateText === '') return { isValid: false, errorCode: 'empty' };
 
   const notation = NOTATIONS.find(({ pattern }) => pattern.test(dateText));
-  if (!notation) return { isValid: false, errorCode: 'malformed' };
+  const monthName = /[a-z]+/.exec(dateText)?.[0];
+  if (!notation || (monthName && !isMatch(monthName, 'MMMM'))) {
+    return { isValid: false, errorCode: 'malformed' };
+  }
 
   const dates = notation.formats
     .map((format) => parse(dateText, format, 0))

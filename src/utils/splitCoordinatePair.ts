@@ -21,12 +21,13 @@ function readCoordinateText(text: string, axis: Axis): CoordinateText | null {
   return isWellFormed ? coordinateText : null;
 }
 
-/** False where the text could be one mistyped number, such as `40. 5`, `40 ,5` or `40.5 - 30.5`. */
+/** False where the text could be one mistyped value, such as `40. 5`, `40 ,5` or `40.5 - 30.5`. */
 function isEvidentPair(firstText: string, separator: string, secondText: string): boolean {
+  const texts = [firstText, secondText];
   if (secondText.startsWith('- ')) return false;
-  if (secondText.startsWith('-') || /[;/]|, /.test(separator)) return true;
-  if (separator.includes(',')) return /\d\.\d|°/.test(`${firstText} ${secondText}`);
-  return [firstText, secondText].every((text) => /\d[.,]\d|°/.test(text));
+  if (secondText.startsWith('-') || /;|, /.test(separator)) return true;
+  if (separator.includes(',') && texts.some((text) => /\d\.\d/.test(text))) return true;
+  return texts.every((text) => /\d[.,]\d|°/.test(text));
 }
 
 function readPair(firstText: string, separator: string, secondText: string): CoordinatePair | null {
@@ -41,12 +42,14 @@ function readPair(firstText: string, separator: string, secondText: string): Coo
     }
   }
 
-  // Without letters the latitude comes first.
+  // Unless both values have letters, the latitude comes first.
   const latitude = readCoordinateText(firstText, 'latitude');
   const longitude = readCoordinateText(secondText, 'longitude');
-  if (!latitude || !longitude || latitude.hasHemisphereLetter || longitude.hasHemisphereLetter) {
-    return null;
-  }
+  if (!latitude || !longitude) return null;
+
+  // Without punctuation, the letter in `40.5 W 50.5` could belong to either value.
+  const hasOneLetter = latitude.hasHemisphereLetter || longitude.hasHemisphereLetter;
+  if (hasOneLetter && !/[,;/]/.test(separator)) return null;
   return isEvidentPair(firstText, separator, secondText) ? { latitude, longitude } : null;
 }
 

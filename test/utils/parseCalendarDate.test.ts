@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseCalendarDate } from '../../src/utils/parseCalendarDate';
 import { PROPERTY_OPTIONS } from '../support/typedCoordinates';
@@ -39,6 +39,8 @@ describe('parseCalendarDate', () => {
     ['2017.5', 'malformed'],
     ['17-01-05', 'malformed'],
     ['5 J 2017', 'malformed'],
+    ['5 janvier 2017', 'malformed'],
+    ['05012017', 'malformed'],
     ['2017-01-05T23:00:00Z', 'malformed'],
     ['01/05/2017', 'ambiguousOrder'],
     ['2017-02-30', 'nonexistent'],

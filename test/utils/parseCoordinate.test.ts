@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseCoordinate, type Axis } from '../../src/utils/parseCoordinate';
 import { createTypedCoordinate, PROPERTY_OPTIONS } from '../support/typedCoordinates';

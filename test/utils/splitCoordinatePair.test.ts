@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseCoordinate } from '../../src/utils/parseCoordinate';
 import { splitCoordinatePair } from '../../src/utils/splitCoordinatePair';
@@ -25,6 +25,7 @@ describe('splitCoordinatePair', () => {
     '40,015; -105,27',
     '40,015 -105,27',
     '40.015° N, 105.27° W',
+    '40.015, 105.27W',
     '40.015N105.27W',
     'N40.015W105.27',
     'N 40° 00.900 W 105° 16.200',
@@ -52,7 +53,9 @@ describe('splitCoordinatePair', () => {
     ['an exponent', '1e-5'],
     ['numbers that split in several ways', '40 30 15 10'],
     ['two latitudes', '40 N 50 S'],
-    ['a letter on one side only', '40 N 105'],
+    ['a letter that may belong to either value', '40.5 W 50.5'],
+    ['a decimal comma after the degree sign', '40°,5'],
+    ['degrees and minutes around a slash', '40/30'],
     ['three values', '-105.27,40.015,1655'],
     ['a GeoJSON position, whose longitude comes first', '[10.5, 50.5]'],
     ['a long text', '1, '.repeat(10_000)],
