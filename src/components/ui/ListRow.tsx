@@ -35,7 +35,7 @@ export function ListRow({
     <>
       <IconCircle name={icon} tone={tone} />
       <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1`}>
-        <View style={tw`min-w-[60%] flex-1`}>
+        <View style={tw`min-w-[55%] flex-1`}>
           <AppText variant="heading">{title}</AppText>
           {description !== undefined && (
             <AppText variant={descriptionVariant} color="secondary">
