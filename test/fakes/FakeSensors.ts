@@ -2,11 +2,11 @@ import { createIdealSample, type Attitude } from '../../dev/simulation/attitude'
 import type { Vector3 } from '../../src/types/geomagnetism';
 import type { Sensors, SensorSample } from '../../src/types/platform';
 
-const SAMPLE_INTERVAL_MS = 20;
-
 /** Emits ideal samples at 50 Hz as Jest's timers advance. */
 export class FakeSensors implements Sensors {
   hasMagnetometer = true;
+  /** Applies to later subscriptions. */
+  sampleIntervalMs = 20;
   /** While true, timestamps advance and no sample arrives, as in a suspended app. */
   isSuspended = false;
   /** North-east-down, in nT, with north being magnetic north. F is 52,000. */
@@ -29,7 +29,7 @@ export class FakeSensors implements Sensors {
       if (this.isSuspended || !this.hasMagnetometer) return;
       const sample = createIdealSample(performance.now(), this.field, this.attitude);
       listener(this.transformSample(sample));
-    }, SAMPLE_INTERVAL_MS);
+    }, this.sampleIntervalMs);
     this.timers.add(timer);
     return () => {
       clearInterval(timer);
