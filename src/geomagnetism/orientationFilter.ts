@@ -1,12 +1,18 @@
-import type { Orientation } from '../types/compass';
+import type { Orientation, Posture } from '../types/compass';
+import type { Vector3 } from '../types/geomagnetism';
 import type { SensorSample } from '../types/platform';
-import { normalizeBearing, unwrapAngle } from '../utils/angles';
 import { createGravityFilter } from './gravityFilter';
 import { computeMagneticHeading, selectPosture } from './heading';
 import { computeLevel } from './level';
-import { computeMagnitude } from './vector';
+import { isValidMagneticField } from './rotation';
+import { computeMagnitude, interpolateVectors } from './vector';
 
-const HEADING_TIME_CONSTANT_MS = 150;
+/**
+ * Equal to the gravity filter's, so that both vectors lag alike. Otherwise a tilting phone would
+ * mix the vertical field into the horizontal one, and the heading would swing.
+ */
+const FIELD_TIME_CONSTANT_MS = 200;
+
 /** Slower, so that the interference message does not flicker. */
 const INTENSITY_TIME_CONSTANT_MS = 1000;
 
@@ -15,42 +21,30 @@ export interface OrientationFilter {
   estimateOrientation(sample: SensorSample): Orientation | null;
 }
 
+/** Smooths the field vector and not the heading, which would need a special case at 360°. */
 export function createOrientationFilter(): OrientationFilter {
   const gravityFilter = createGravityFilter();
-  let previous: Omit<Orientation, 'pitch' | 'roll' | 'tilt'> = {
-    magneticHeading: 0,
-    posture: 'faceUp',
-    f: 0,
-  };
+  let field: Vector3 = { x: 0, y: 0, z: 0 };
+  let f = 0;
+  let posture: Posture = 'faceUp';
   let previousTimestampMs = -Infinity;
 
   return {
     estimateOrientation({ acceleration, magneticField, timestampMs }) {
       const gravity = gravityFilter.estimateGravity(acceleration, timestampMs);
-      if (!gravity) return null;
-      const level = computeLevel(gravity);
-      const posture = selectPosture(level.tilt, previous.posture);
-      const rawHeading = computeMagneticHeading(gravity, magneticField, posture);
-      if (rawHeading === null) return null;
+      if (!gravity || !isValidMagneticField(magneticField)) return null;
 
       const elapsedMs = Math.abs(timestampMs - previousTimestampMs);
-      const heading = applyLowPass(
-        previous.magneticHeading,
-        unwrapAngle(rawHeading, previous.magneticHeading),
-        elapsedMs / HEADING_TIME_CONSTANT_MS,
-      );
-      const f = applyLowPass(
-        previous.f,
-        computeMagnitude(magneticField),
-        elapsedMs / INTENSITY_TIME_CONSTANT_MS,
-      );
-      previous = { magneticHeading: normalizeBearing(heading), posture, f };
+      const getWeight = (timeConstantMs: number): number =>
+        1 - Math.exp(-elapsedMs / timeConstantMs);
+      field = interpolateVectors(field, magneticField, getWeight(FIELD_TIME_CONSTANT_MS));
+      f += (computeMagnitude(magneticField) - f) * getWeight(INTENSITY_TIME_CONSTANT_MS);
       previousTimestampMs = timestampMs;
-      return { ...previous, ...level };
+
+      const level = computeLevel(gravity);
+      posture = selectPosture(level.tilt, posture);
+      const magneticHeading = computeMagneticHeading(gravity, field, posture);
+      return magneticHeading === null ? null : { magneticHeading, posture, f, ...level };
     },
   };
-}
-
-function applyLowPass(previousValue: number, value: number, elapsedTimeConstants: number): number {
-  return value + (previousValue - value) * Math.exp(-elapsedTimeConstants);
 }

@@ -14,7 +14,7 @@ const MIN_SIZE = 236;
 const MAX_SIZE = 440;
 const SCREEN_PADDING = 16;
 /** Leaves room for the heading above the dial and the accuracy below it. */
-const WINDOW_HEIGHT_FRACTION = 0.41;
+const WINDOW_HEIGHT_FRACTION = 0.39;
 /** The space around the ring for the numbers and the north marks. */
 const RING_MARGIN = 30;
 const LEVEL_RADIUS_FRACTION = 0.37;
@@ -54,7 +54,7 @@ export function CompassDial(): ReactElement {
         <DialLabels radius={radius} declination={declination} counterRotation={counterRotation} />
       </Animated.View>
       {/* The lubber line: the direction in which the phone points. */}
-      <View style={[tw`absolute h-9 w-1 rounded-full bg-primary`, { top: RING_MARGIN - 10 }]} />
+      <View style={[tw`absolute h-8 w-1 rounded-full bg-primary`, { top: RING_MARGIN - 7 }]} />
       <View style={tw`absolute`}>
         <LevelBubble radius={Math.round(radius * LEVEL_RADIUS_FRACTION)} />
       </View>

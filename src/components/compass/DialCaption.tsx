@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import type { NorthReference } from '../../geomagnetism/convertBearing';
 import { useCompassValue } from '../../hooks/useCompass';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
-import { NorthMark, type NorthReference } from './NorthMark';
+import { NorthMark } from './NorthMark';
 
 const POSTURE_HINTS = {
   upright: { tone: 'primary', icon: 'camera-outline' },

@@ -23,7 +23,9 @@ export function LevelBubble({ radius }: { radius: number }): ReactElement {
   const { t } = useTranslation('compass');
   const { tw } = useTheme();
   const isLevel = useCompassValue('isLevel');
-  const hasSensorData = useCompassValue('posture') !== null;
+  const posture = useCompassValue('posture');
+  // Face down, no edge is highest, and the bubble would wander through the center.
+  const isBubbleVisible = posture !== null && posture !== 'faceDown';
   const bubbleRadius = radius * BUBBLE_RADIUS_FRACTION;
   const pointsPerDegree = (radius - bubbleRadius - 1) / FULL_SCALE_TILT_DEG;
 
@@ -45,7 +47,7 @@ export function LevelBubble({ radius }: { radius: number }): ReactElement {
           createCircleStyle(bubbleRadius + MAX_LEVEL_TILT_DEG * pointsPerDegree + 1.5),
         ]}
       />
-      {hasSensorData && (
+      {isBubbleVisible && (
         <Bubble radius={bubbleRadius} pointsPerDegree={pointsPerDegree} isLevel={isLevel} />
       )}
     </View>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
+import type { NorthReference } from '../../geomagnetism/convertBearing';
 import { useTheme } from '../../hooks/useTheme';
-
-export type NorthReference = 'true' | 'magnetic';
 
 export const NORTH_COLORS = { true: 'trueNorth', magnetic: 'seriesZ' } as const;
 

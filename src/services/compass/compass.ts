@@ -6,13 +6,11 @@ import type { CompassAccuracy } from '../../types/location';
 import type { Unsubscribe } from '../../types/platform';
 import type { CoreDependencies } from '../coreDependencies';
 import type { PositionService } from '../position/positionService';
+import { SENSOR_TIMEOUT_MS } from '../recording/fieldSampler';
 import { computeCompassState, type CompassInputs } from './compassState';
 
 /** Samples arrive at 50 Hz, but text that changes that often cannot be read. */
 export const COMPASS_UPDATE_INTERVAL_MS = 100;
-
-/** After this long without a usable sample the heading is withdrawn, so that it cannot freeze. */
-const SENSOR_TIMEOUT_MS = 2000;
 
 /** Beyond the 2° of the bubble, so that a hand that shakes at that limit causes one haptic. */
 const HAPTIC_RESET_TILT_DEG = 4;
@@ -79,6 +77,7 @@ export function createCompass({ platform, store, position }: CompassDependencies
     const updateTimer = setInterval(() => {
       silenceMs += COMPASS_UPDATE_INTERVAL_MS;
       const isSensorSilent = silenceMs > SENSOR_TIMEOUT_MS;
+      // A frozen heading would look valid.
       if (isSensorSilent) orientation = null;
       store.set(stateAtom, computeState({ orientation, isSensorSilent, systemAccuracy }));
     }, COMPASS_UPDATE_INTERVAL_MS);
