@@ -10,7 +10,7 @@ export interface FilteredField extends MeasuredField {
 }
 
 /** Drops the values more than 3 standard deviations from the mean. */
-export function rejectOutliers(values: readonly number[]): number[] {
+function rejectOutliers(values: readonly number[]): number[] {
   const mean = computeMean(values);
   const maxDeviation = MAX_STANDARD_DEVIATIONS * computeStandardDeviation(values);
   return values.filter((value) => Math.abs(value - mean) <= maxDeviation);

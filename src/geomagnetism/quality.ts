@@ -1,6 +1,6 @@
 import type { Quality } from '../types/geomagnetism';
 
-export const MAX_GOOD_DIFF_PCT = 5;
+const MAX_GOOD_DIFF_PCT = 5;
 export const MAX_FAIR_DIFF_PCT = 15;
 export const MIN_SAMPLE_COUNT = 5;
 

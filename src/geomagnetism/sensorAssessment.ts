@@ -1,7 +1,7 @@
 import { computeMedian, computeStandardDeviation } from '../utils/statistics';
 
-export const MAX_NOISE_PCT = 1;
-export const MAX_ORIENTATION_VARIATION_PCT = 2;
+const MAX_NOISE_PCT = 1;
+const MAX_ORIENTATION_VARIATION_PCT = 2;
 
 /** With fewer samples, noise in a region's median would pass for a variation with orientation. */
 export const MIN_REGION_SAMPLE_COUNT = 10;

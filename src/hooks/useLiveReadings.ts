@@ -1,12 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { atom, useAtomValue, useSetAtom } from 'jotai';
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import { SENSOR_TIMEOUT_MS } from '../services/recording/fieldSampler';
 import { watchReadings } from '../services/recording/watchReadings';
 import type { AccuracyMode } from '../types/location';
 import type { NewReading } from '../types/session';
 import { createWatchdog } from '../utils/createWatchdog';
-import { useIsScreenActive } from './useIsScreenActive';
 import { useServices } from './useServices';
 import { useSettings } from './useSettings';
 
@@ -38,14 +38,19 @@ export function useActiveAccuracyMode(): AccuracyMode {
   return sessionAccuracyMode ?? accuracyMode;
 }
 
-/** Feeds the atoms above while the screen is active or a recording runs. */
+/**
+ * Feeds the atoms above while the screen has focus or a recording runs. It pauses with the app, so
+ * that a suspension is not mistaken for a silent sensor.
+ */
 export function useLiveReadings(): void {
   const services = useServices();
   const addReading = useSetAtom(addReadingAtom);
   const setIsSensorSilent = useSetAtom(isSensorSilentAtom);
   const accuracyMode = useActiveAccuracyMode();
   const isRecording = useAtomValue(services.recorder.isRecordingAtom);
-  const isEnabled = useIsScreenActive() || isRecording;
+  const { lifecycle } = services.platform;
+  const isAppActive = useSyncExternalStore(lifecycle.subscribe, lifecycle.isActive);
+  const isEnabled = (useIsFocused() || isRecording) && isAppActive;
 
   useEffect(() => {
     if (!isEnabled) return;

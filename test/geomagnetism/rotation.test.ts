@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createIdealSample, type Attitude } from '../../dev/simulation/attitude';
 import { computeRotationMatrix, rotateToNorthEastDown } from '../../src/geomagnetism/rotation';

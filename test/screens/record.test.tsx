@@ -209,6 +209,17 @@ describe('recording', () => {
     expect(await loadNewestReadings(services)).toHaveLength(4);
   });
 
+  test('a suspension is not reported as a silent sensor', async () => {
+    const { platform } = await openRecordTab();
+    await recordFor(1);
+    act(() => platform.lifecycle.setActive(false));
+    platform.sensors.isSuspended = true;
+    await advanceTime(60_000);
+    act(() => platform.lifecycle.setActive(true));
+
+    expect(screen.queryByText('No data from the sensor')).toBeNull();
+  });
+
   test('Stop opens the session', async () => {
     await openRecordTab();
     await recordFor(2);

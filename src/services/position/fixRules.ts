@@ -6,10 +6,10 @@ export const MAX_HORIZONTAL_ERROR_M: Record<AccuracyMode, number> = {
   low: 500,
 };
 
-export const MAX_CURRENT_FIX_AGE_MS = 30_000;
+const MAX_CURRENT_FIX_AGE_MS = 30_000;
 
 /** An older position could be from before a flight. */
-export const MAX_LAST_KNOWN_FIX_AGE_MS = 60 * 60_000;
+const MAX_LAST_KNOWN_FIX_AGE_MS = 60 * 60_000;
 
 /**
  * Never negative. A fix dated after `timeMs` means that the clock was set back, and a signed age

@@ -6,7 +6,7 @@ import { createSerialQueue } from '../../utils/createSerialQueue';
 import type { CoreDependencies } from '../coreDependencies';
 import { getFixAgeMs } from './fixRules';
 
-export const LAST_FIX_KEY = 'lastFix';
+const LAST_FIX_KEY = 'lastFix';
 
 /** Fixes arrive every second, but the stored one only has to be good for the model. */
 const WRITE_INTERVAL_MS = 60_000;

@@ -3,8 +3,8 @@ import type { AccuracyMode } from '../../types/location';
 import type { NewReading } from '../../types/session';
 import type { CoreDependencies } from '../coreDependencies';
 import type { PositionService } from '../position/positionService';
-import { createFieldSampler } from './fieldSampler';
 import { createReading, type ReadingContext } from './createReading';
+import { createFieldSampler } from './fieldSampler';
 
 export interface ReadingWatch {
   /** Reports the interval in progress now, if it is long enough. */
