@@ -1,7 +1,7 @@
 import type { CalculationInput } from '../../../src/types/calculation';
 import type { Scene, SceneDriver } from '../scene';
 
-const BOULDER = { Latitude: '40.0', Longitude: '105.0 W', Altitude: '0', Date: '2017-01-01' };
+const BOULDER = { Latitude: '40.0', Longitude: '-105.0', Altitude: '0', Date: '2017-01-01' };
 
 const SAVED_INPUTS: CalculationInput[] = [
   { edition: 'WMM2025', lat: 44.6488, lon: -63.5752, altKm: 0, date: '2027-01-10' },
@@ -74,7 +74,7 @@ export const SCENES: Scene[] = [
     name: 'calculator-stale',
     async prepare(driver) {
       await computeField(driver, {});
-      await driver.fillField('Latitude', '41');
+      await driver.pressControl('North. Switch to south');
     },
   },
   {
@@ -114,7 +114,7 @@ export const SCENES: Scene[] = [
     scenario: { location: 'noFix' },
     async prepare(driver) {
       await pressOnForm(driver, 'Locate me');
-      await driver.page.getByText('No GPS fix').waitFor({ timeout: 60_000 });
+      await driver.page.getByText('Try again under open sky').waitFor({ timeout: 60_000 });
     },
   },
   {

@@ -12,18 +12,20 @@ interface RosePointProps {
   bearing: number;
   length: number;
   halfWidth: number;
-  color: string;
 }
 
-/** One point of the star, shaded on its counterclockwise side. */
-function RosePoint({ bearing, length, halfWidth, color }: RosePointProps): ReactElement {
+/** One point of the star. Magnetic north is also the brightest, as the Night theme has one hue. */
+function RosePoint({ bearing, length, halfWidth }: RosePointProps): ReactElement {
   const { colors } = useTheme();
-  const leftHalf = `0,0 0,${-length} ${-halfWidth},${-halfWidth}`;
+  const [color, opacity] = bearing === 0 ? [colors.seriesZ, 1] : [colors.secondary, 0.6];
+  const tip = `0,${-length}`;
+  const left = `${-halfWidth},${-halfWidth}`;
+  const right = `${halfWidth},${-halfWidth}`;
   return (
     <G transform={`rotate(${bearing})`}>
-      <Polygon points={leftHalf} fill={colors.surface} />
-      <Polygon points={leftHalf} fill={color} fillOpacity={0.5} />
-      <Polygon points={`0,0 0,${-length} ${halfWidth},${-halfWidth}`} fill={color} />
+      <Polygon points={`0,0 ${left} ${tip} ${right}`} fill={colors.surface} />
+      <Polygon points={`0,0 ${left} ${tip}`} fill={color} fillOpacity={opacity * 0.6} />
+      <Polygon points={`0,0 ${right} ${tip}`} fill={color} fillOpacity={opacity} />
     </G>
   );
 }
@@ -42,20 +44,10 @@ export function CompassRose({ declination, size }: CompassRoseProps): ReactEleme
       <Circle r={RING_RADIUS} fill={colors.surface} fillOpacity={0.75} stroke={colors.secondary} />
       <G testID="compass-rose-star" transform={`rotate(${declination})`}>
         {[45, 135, 225, 315].map((bearing) => (
-          <RosePoint
-            key={bearing}
-            bearing={bearing}
-            color={colors.secondary}
-            {...INTERCARDINAL_POINT}
-          />
+          <RosePoint key={bearing} bearing={bearing} {...INTERCARDINAL_POINT} />
         ))}
         {[0, 90, 180, 270].map((bearing) => (
-          <RosePoint
-            key={bearing}
-            bearing={bearing}
-            color={bearing === 0 ? colors.seriesZ : colors.secondary}
-            {...CARDINAL_POINT}
-          />
+          <RosePoint key={bearing} bearing={bearing} {...CARDINAL_POINT} />
         ))}
       </G>
       <Line y2={-RING_RADIUS} stroke={colors.trueNorth} strokeWidth={1.25} strokeDasharray="3 3" />

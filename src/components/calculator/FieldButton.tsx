@@ -15,7 +15,9 @@ export function FieldButton({ label, onPress, children }: FieldButtonProps): Rea
   const { tw } = useTheme();
   return (
     <Touchable aria-label={label} onPress={onPress} style={tw`self-stretch p-1`}>
-      <View style={tw`grow items-center justify-center rounded-lg bg-surface px-1.5`}>
+      <View
+        style={tw`grow items-center justify-center rounded-lg border border-border bg-surface px-1.5`}
+      >
         {children}
       </View>
     </Touchable>

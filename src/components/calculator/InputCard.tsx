@@ -9,13 +9,14 @@ import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import { fillCurrentDate } from '../../services/calculator/calculatorForm';
 import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { EditionHint } from './EditionHint';
+import { FieldGrid } from './FieldGrid';
 import { InputFields } from './InputFields';
-import { LocateStatus } from './LocateStatus';
+import { LocateFailureBanner } from './LocateFailureBanner';
 
+const MIN_BUTTON_WIDTH = 135;
 const EDITION_OPTIONS = EDITION_NAMES.map((edition) => ({ value: edition, label: edition }));
 
 interface InputCardProps {
@@ -43,7 +44,7 @@ export function InputCard({ calculator, fieldRefs, computeButton }: InputCardPro
       {errors.date === 'outsideEdition' && (
         <EditionHint form={form} onSelectEdition={(edition) => submitForm({ ...form, edition })} />
       )}
-      <ButtonRow>
+      <FieldGrid minFieldWidth={MIN_BUTTON_WIDTH}>
         <Button
           variant="secondary"
           icon="locate"
@@ -59,8 +60,8 @@ export function InputCard({ calculator, fieldRefs, computeButton }: InputCardPro
           onPress={() => setForm(fillCurrentDate(form, clock.getTimeMs()))}
           style={tw`min-h-11`}
         />
-      </ButtonRow>
-      <LocateStatus state={locateState} />
+      </FieldGrid>
+      <LocateFailureBanner state={locateState} />
       {computeButton}
     </Card>
   );

@@ -9,7 +9,7 @@ import { createSerialQueue } from '../../utils/createSerialQueue';
 import type { CoreDependencies } from '../coreDependencies';
 
 /** Each calculation is a record of its own, without an index, so a save or a delete is one write. */
-export const CALCULATION_KEY_PREFIX = 'calculation:';
+const CALCULATION_KEY_PREFIX = 'calculation:';
 
 const fieldElementsSchema = z.record(z.enum(['decl', 'incl', 'f', 'h', 'x', 'y', 'z']), z.number());
 

@@ -5,14 +5,12 @@ import type { LocateState } from '../../hooks/useLocateMe';
 import { useServices } from '../../hooks/useServices';
 import { Banner } from '../ui/Banner';
 
-export function LocateStatus({ state }: { state: LocateState }): ReactElement | null {
+export function LocateFailureBanner({ state }: { state: LocateState }): ReactElement | null {
   const { t } = useTranslation(['calculator', 'common']);
   const { device } = useServices().platform;
 
-  if (state.status === 'idle' || state.status === 'located') return null;
-  if (state.status === 'locating') {
-    return <Banner tone="secondary" icon="time-outline" message={t('locate.locating')} />;
-  }
+  if (state.status === 'idle' || state.status === 'locating' || state.status === 'located')
+    return null;
 
   const needsSystemSettings = state.status === 'denied' && !state.canAskAgain;
   const settingsAction = {
