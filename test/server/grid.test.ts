@@ -1,5 +1,5 @@
 import { MAX_CROWD_POINT_COUNT, type CrowdQuery } from '@isogon/contract';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { computeCellCenter, selectCells, UNITS_PER_DEGREE } from '../../server/src/crowd/grid';
 import { normalizeSignedAngle } from '../../src/utils/angles';
