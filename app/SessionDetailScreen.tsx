@@ -12,8 +12,10 @@ import { ShareStatus } from '../src/components/sharing/ShareStatus';
 import { EmptyState } from '../src/components/ui/EmptyState';
 import { IconCircle } from '../src/components/ui/IconCircle';
 import { Screen } from '../src/components/ui/Screen';
+import { useIsShareSettled } from '../src/hooks/useIsShareSettled';
 import { useServices } from '../src/hooks/useServices';
 import type { RootStackParamList } from '../src/types/navigation';
+import type { Session } from '../src/types/session';
 
 export function SessionDetailScreen({
   route,
@@ -36,14 +38,24 @@ export function SessionDetailScreen({
     );
   }
 
+  return <SessionDetail key={session.id} session={session} />;
+}
+
+function SessionDetail({ session }: { session: Session }): ReactElement {
+  // An earlier upload needs no banner, which would shrink the graph.
+  const isShareSettled = useIsShareSettled(session);
+
   return (
     <Screen
-      key={session.id}
       header={<StackHeader title={session.name} actions={<SessionActions session={session} />} />}
-      footer={session.readingCount > 0 && <SessionFooter session={session} />}
+      footer={
+        session.readingCount > 0 && (
+          <SessionFooter session={session} isShareSettled={isShareSettled} />
+        )
+      }
     >
       <SessionTotals session={session} />
-      <ShareStatus session={session} />
+      {!isShareSettled && <ShareStatus session={session} />}
       <SessionContent session={session} />
     </Screen>
   );

@@ -7,13 +7,20 @@ import { useTheme } from '../../hooks/useTheme';
 import type { Session } from '../../types/session';
 import { ExportFormatSheet } from '../export/ExportFormatSheet';
 import { ExportProgress } from '../export/ExportProgress';
+import { ShareBadge } from '../sharing/ShareBadge';
 import { ShareButton } from '../sharing/ShareButton';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-export function SessionFooter({ session }: { session: Session }): ReactElement {
+interface SessionFooterProps {
+  session: Session;
+  /** Shows the share state in place of the Share button. */
+  isShareSettled: boolean;
+}
+
+export function SessionFooter({ session, isShareSettled }: SessionFooterProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('session');
   const sessionExport = useSessionExport(session.id);
@@ -42,7 +49,13 @@ export function SessionFooter({ session }: { session: Session }): ReactElement {
             <Icon name="chevron-up" />
           </Touchable>
         </View>
-        <ShareButton session={session} />
+        {isShareSettled ? (
+          <View style={tw`grow items-center justify-center`}>
+            <ShareBadge session={session} />
+          </View>
+        ) : (
+          <ShareButton session={session} />
+        )}
       </ButtonRow>
       {isSheetOpen && (
         <ExportFormatSheet

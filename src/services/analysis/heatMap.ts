@@ -19,6 +19,8 @@ import { streamReadingsInView, type SessionSnapshot, type TaskOptions } from './
 const ACCURACY_QUANTILE = 0.9;
 /** Leaves the other cells for the edges of the area, which cut through cells. */
 const INNER_CELL_COUNT = 0.85 * MAX_MAP_OVERLAY_COUNT;
+/** Keeps the cells along a narrow track large enough to see. */
+const MAX_CELLS_PER_SIDE = 40;
 
 export interface HeatMapCell {
   id: string;
@@ -34,18 +36,19 @@ interface Grid {
   bins: Map<number, { center: PlanePoint; values: number[] }>;
 }
 
-/** Smaller cells would show the position error as detail. */
-function computeMinCellSizeM({ representativeReadings }: SessionSnapshot): number {
+/** Cells smaller than this would show the position error as detail. */
+function computeAccuracyM({ representativeReadings }: SessionSnapshot): number {
   const accuracies = representativeReadings.flatMap((reading) => reading.horizAccM ?? []);
-  return accuracies.length === 0 ? 1 : Math.ceil(computeQuantile(accuracies, ACCURACY_QUANTILE));
+  return accuracies.length === 0 ? 0 : computeQuantile(accuracies, ACCURACY_QUANTILE);
 }
 
 /** The smallest allowed size that doubles into the size at which cells can fill `area`. */
-function computeInitialCellSizeM(area: MapBounds, minCellSizeM: number): number {
+function computeInitialCellSizeM(area: MapBounds, accuracyM: number): number {
   const { widthM, heightM } = createPlaneProjection(area);
+  const minCellSizeM = Math.max(1, accuracyM, Math.max(widthM, heightM) / MAX_CELLS_PER_SIDE);
   let cellSizeM = Math.sqrt((widthM * heightM) / INNER_CELL_COUNT);
   while (cellSizeM >= 2 * minCellSizeM) cellSizeM /= 2;
-  return Math.max(minCellSizeM, Math.ceil(cellSizeM));
+  return Math.ceil(Math.max(minCellSizeM, cellSizeM));
 }
 
 /** Includes the whole of the cells that the edges of `area` cut through. */
@@ -98,7 +101,7 @@ export async function loadHeatMap(
   options?: TaskOptions,
 ): Promise<HeatMapCell[]> {
   const projection = createPlaneProjection(sessionBounds);
-  const initialCellSizeM = computeInitialCellSizeM(area, computeMinCellSizeM(snapshot));
+  const initialCellSizeM = computeInitialCellSizeM(area, computeAccuracyM(snapshot));
   let grid: Grid = { cellSizeM: initialCellSizeM, bins: new Map() };
 
   await streamReadingsInView(

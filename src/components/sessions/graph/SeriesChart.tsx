@@ -8,7 +8,7 @@ import { useTheme } from '../../../hooks/useTheme';
 import type { GraphData } from '../../../services/analysis/graphData';
 import type { ValueAxis } from '../../../utils/valueAxis';
 import { AXIS_FONT_SIZE } from './AxisLabel';
-import { listValues, type GraphSeries } from './graphSeries';
+import type { GraphSeries } from './graphSeries';
 
 /** What chart-kit leaves around its plot when it draws no axis labels. It has no setting for it. */
 const CHART_PADDING = { top: 16, right: 18, bottom: 12, left: 10 };
@@ -51,17 +51,6 @@ export function SeriesChart({ data, series, axis, width, height }: SeriesChartPr
   const { top, right, bottom, left } = CHART_PADDING;
   const color = colors[series.tone];
 
-  const gridLines = axis.ticks.map((y) => ({ y, color: colors.border }));
-  const modelValues =
-    series.name === 'f' ? listValues(data.segments.flat(), (reading) => reading.modelF) : [];
-  const modelLabel = modelValues.slice(0, 1).map((y) => ({
-    y,
-    opacity: 0,
-    label: t('graph.modelF'),
-    labelPosition: 'start' as const,
-    labelContainer: { backgroundColor: colors.surface },
-  }));
-
   return (
     <View pointerEvents="none" style={[tw`absolute`, { top: -top, left: -left }]}>
       <LineChart
@@ -74,10 +63,14 @@ export function SeriesChart({ data, series, axis, width, height }: SeriesChartPr
         series={[
           { yKey: 'reference', color: colors.secondary, strokeWidth: 1, strokeDasharray: [4, 4] },
           { yKey: 'value', color, strokeWidth: 1.5 },
-          { yKey: 'isolatedValue', color, dot: { radius: 2.5, fill: color, strokeWidth: 0 } },
+          {
+            yKey: 'isolatedValue',
+            color,
+            dot: { visible: true, radius: 2.5, fill: color, strokeWidth: 0 },
+          },
         ]}
         yDomain={[axis.min, axis.max]}
-        referenceLines={[...gridLines, ...modelLabel]}
+        referenceLines={axis.ticks.map((y) => ({ y, color: colors.border }))}
         decimation={false}
         showDots={false}
         legend={false}

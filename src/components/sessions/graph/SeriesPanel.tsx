@@ -2,7 +2,7 @@ import { useAtomValue, type Atom } from 'jotai';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutRectangle } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 
 import { useFieldFormat } from '../../../hooks/useFieldFormat';
 import { useTheme } from '../../../hooks/useTheme';
@@ -11,6 +11,7 @@ import { containsTime, getTimeFraction } from '../../../services/analysis/timeRa
 import type { Reading } from '../../../types/session';
 import { clamp } from '../../../utils/numbers';
 import { computeValueAxis, type ValueAxis } from '../../../utils/valueAxis';
+import { AppText } from '../../ui/AppText';
 import { Quantity } from '../../ui/Quantity';
 import { SeriesLabel } from '../../ui/SeriesLabel';
 import { AXIS_FONT_SIZE, AxisLabel, VALUE_AXIS_WIDTH } from './AxisLabel';
@@ -43,16 +44,20 @@ export const SeriesPanel = memo(function SeriesPanel(props: SeriesPanelProps): R
 
   const { minTickCount, style } = series.getReferenceValue ? MAIN_LAYOUT : SECONDARY_LAYOUT;
   const readings = data.segments.flat();
-  const values = [
-    ...listValues(readings, series.getValue),
-    ...listValues(readings, (reading) => series.getReferenceValue?.(reading) ?? null),
-  ];
+  const referenceValues = listValues(
+    readings,
+    (reading) => series.getReferenceValue?.(reading) ?? null,
+  );
+  const values = [...listValues(readings, series.getValue), ...referenceValues];
   const axis = computeValueAxis(values, { minSpan: MIN_AXIS_SPAN_NT, minTickCount });
 
   return (
     <>
       <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
-        <SeriesLabel label={t(`graph.series.${series.name}`)} color={series.tone} />
+        <View style={tw`shrink flex-row flex-wrap items-center gap-x-3`}>
+          <SeriesLabel label={t(`graph.series.${series.name}`)} color={series.tone} />
+          {series.name === 'f' && referenceValues.length > 0 && <ModelLegend />}
+        </View>
         <SelectedValue {...props} />
       </View>
       <View
@@ -92,6 +97,21 @@ export const SeriesPanel = memo(function SeriesPanel(props: SeriesPanelProps): R
     </>
   );
 });
+
+function ModelLegend(): ReactElement {
+  const { tw, colors } = useTheme();
+  const { t } = useTranslation('session');
+  return (
+    <View style={tw`flex-row items-center gap-1.5`}>
+      <Svg width={15} height={2}>
+        <Line x2={15} y1={1} y2={1} stroke={colors.secondary} strokeDasharray={[3, 3]} />
+      </Svg>
+      <AppText variant="caption" color="secondary">
+        {t('graph.modelF')}
+      </AppText>
+    </View>
+  );
+}
 
 function SelectedValue({ series, selectedReadingAtom }: SeriesPanelProps): ReactElement {
   const { t } = useTranslation();
