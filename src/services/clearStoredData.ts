@@ -1,8 +1,9 @@
 import type { Services } from './createServices';
 
 /**
- * Deletes everything but the settings and the Kp cache. The upload queue is part of the session
- * records, so it goes with them. A step that fails does not stop the others; the call then rejects.
+ * Deletes everything but the settings, the Kp cache and the background schedule. The upload queue is
+ * part of the session records, so it goes with them. A step that fails does not stop the others; the
+ * call then rejects.
  */
 export async function clearStoredData(services: Services): Promise<void> {
   const { recorder, exporter, sessions, calculations, crowd, position } = services;

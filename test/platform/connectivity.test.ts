@@ -36,9 +36,11 @@ it('treats an unknown state as connected', async () => {
   expect(listener).toHaveBeenLastCalledWith(true);
 });
 
-it('sends no reachability request', async () => {
+it('sends no reachability request on a new connection', async () => {
   const fetchMock = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('No network'));
   await subscribeToConnectivity();
+  emitNativeState(false);
+  emitNativeState(true);
   await jest.advanceTimersByTimeAsync(120_000);
   expect(fetchMock).not.toHaveBeenCalled();
 });

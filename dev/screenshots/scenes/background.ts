@@ -87,7 +87,7 @@ export const SCENES: Scene[] = [
     name: 'background-save-failed',
     async prepare(driver) {
       await turnOn(driver);
-      await driver.waitForText('Waiting for the first reading');
+      await driver.waitForText('Waiting for the next reading');
       await driver.page.evaluate(() => (simulator.memoryStore.isFull = true));
       await driver.waitForText('Readings could not be saved');
     },

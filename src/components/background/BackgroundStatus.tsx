@@ -52,7 +52,7 @@ export function BackgroundStatus(): ReactElement {
         <Icon name="time-outline" size={16} color="secondary" />
         <AppText variant="caption" color="secondary" style={tw`flex-1`}>
           {lastReadingTimeMs === null
-            ? t('waitingForFirstReading')
+            ? t('waitingForReading')
             : t('lastReading', {
                 day: formatter.formatRelativeDay(lastReadingTimeMs, timeMs),
                 time: formatter.formatTime(lastReadingTimeMs),
