@@ -140,7 +140,7 @@ describe('location', () => {
   test('without any position the screen says that the check needs one', async () => {
     await openRecordTab(({ location }) => (location.position = null));
 
-    expect(screen.getByText('The model check needs a location')).toBeOnTheScreen();
+    expect(screen.getByText('The check needs a location')).toBeOnTheScreen();
   });
 
   test('a last known position shows its age', async () => {
@@ -279,7 +279,7 @@ describe('recording', () => {
       [
         ...['−48,000', 'nT'],
         ...['00:00:03', '00:00:04'],
-        ...['3 readings · every 1 s', '4 readings · every 1 s'],
+        ...['3 readings · every\u00a01\u00a0s', '4 readings · every\u00a01\u00a0s'],
       ].sort(),
     );
   });

@@ -41,7 +41,7 @@ export function FieldTrace(): ReactElement {
       accessible
       role="img"
       aria-label={summary}
-      style={tw`min-h-18 grow`}
+      style={tw`min-h-14 grow`}
       onLayout={({ nativeEvent: { layout } }) => setSize(layout)}
     >
       <Svg width={size.width} height={size.height} style={tw`absolute`}>

@@ -17,7 +17,7 @@ function formatTimer(elapsedSec: number): string {
 export function RecordingStatus(): ReactElement {
   const { tw } = useTheme();
   return (
-    <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3 px-0.5`}>
+    <View style={tw`flex-row items-center gap-2 px-0.5`}>
       <SessionTimer />
       <ReadingCount />
     </View>
@@ -48,11 +48,12 @@ function SessionTimer(): ReactElement {
 }
 
 function ReadingCount(): ReactElement {
+  const { tw } = useTheme();
   const { t } = useTranslation('record');
   const session = useAtomValue(useServices().recorder.activeSessionAtom);
   const { intervalSec } = useSettings();
   return (
-    <AppText variant="caption" color="secondary" isNumeric>
+    <AppText variant="caption" color="secondary" isNumeric style={tw`flex-1 text-right`}>
       {session
         ? t('progress', { count: session.readingCount, intervalSec: session.intervalSec })
         : t('ready', { intervalSec })}

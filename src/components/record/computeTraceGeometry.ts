@@ -8,7 +8,7 @@ const MAX_MODEL_DISTANCE_NT = 4000;
 const MIN_GAP_MS = 4 * LIVE_INTERVAL_MS;
 
 const TOP_MARGIN = 8;
-const BOTTOM_MARGIN = 18;
+const BOTTOM_MARGIN = 12;
 /** Leaves room for the dot on the newest reading. */
 const RIGHT_MARGIN = 7;
 

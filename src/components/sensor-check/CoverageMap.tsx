@@ -72,7 +72,7 @@ const Region = memo(function Region(props: { path: string; coverage: number }): 
   const { path, coverage } = props;
   return (
     <>
-      <Path d={path} fill={colors.track} />
+      <Path d={path} fill={colors.border} />
       <Path
         d={path}
         fill={colors.primaryFill}
