@@ -90,7 +90,7 @@ function RetryRow({ message, isStale, isRefreshing }: RetryRowProps): ReactEleme
   const { tw } = useTheme();
   const { spaceWeather } = useServices();
   return (
-    <View style={tw`-my-2 flex-row flex-wrap items-center gap-x-2`}>
+    <View style={tw`-mb-1 -mt-1 flex-row flex-wrap items-center gap-x-2`}>
       {isStale && <Badge label={t('kp.stale')} tone="warning" icon="time-outline" />}
       <AppText variant="caption" color="secondary" style={tw`min-w-[40%] flex-1`}>
         {message}
