@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { InputCard } from '../../src/components/calculator/InputCard';
 import { ResultSection } from '../../src/components/calculator/ResultSection';
@@ -15,10 +15,14 @@ import { useIsKeyboardVisible } from '../../src/hooks/useIsKeyboardVisible';
 import { useReopenedCalculation } from '../../src/hooks/useReopenedCalculation';
 import { useTheme } from '../../src/hooks/useTheme';
 
+/** The shortest window that shows the whole form at the default text size. */
+const MIN_FORM_WINDOW_HEIGHT = 720;
+
 export function CalculatorScreen(): ReactElement {
   const { t } = useTranslation(['calculator', 'common']);
   const { tw } = useTheme();
   const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
   const calculator = useCalculator();
   const { form, submission, calculation, isResultStale, submitForm, openCalculation } = calculator;
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -29,8 +33,9 @@ export function CalculatorScreen(): ReactElement {
   useReopenedCalculation(openCalculation);
 
   const computeButton = <Button label={t('compute')} onPress={() => submitForm(form)} />;
-  // The footer stays above the keyboard.
-  const isComputeInFooter = isKeyboardVisible && !calculation;
+  // The footer stays in view, also above the keyboard.
+  const isFormCutOff = isKeyboardVisible || height < MIN_FORM_WINDOW_HEIGHT * fontScale;
+  const isComputeInFooter = isFormCutOff && !calculation;
 
   const header = (
     <TabHeader

@@ -1,5 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Dimensions, ScrollView, View } from 'react-native';
+import {
+  DeviceEventEmitter,
+  Dimensions,
+  ScrollView,
+  TextInput,
+  View,
+  type ScaledSize,
+} from 'react-native';
 
 import type { Services } from '../../src/services/createServices';
 import { LOCATE_TIMEOUT_MS } from '../../src/services/position/positionService';
@@ -31,6 +38,12 @@ const HALIFAX_DECLINATION = '−17.46°';
 const POLE_WARNING = 'Declination is unreliable here';
 const DATE_REFUSAL = 'Date outside model validity';
 
+function setWindow(changes: Partial<ScaledSize>) {
+  const window = { width: 390, height: 844, scale: 2, fontScale: 1, ...changes };
+  jest.spyOn(Dimensions, 'get').mockReturnValue(window);
+}
+
+beforeEach(() => setWindow({}));
 afterEach(() => jest.restoreAllMocks());
 
 async function openCalculator(options?: Parameters<typeof renderApp>[0]) {
@@ -92,7 +105,7 @@ describe('result', () => {
     [{ width: 320, fontScale: 1 }, '± 152 nT · −114 nT a year'],
     [{ width: 390, fontScale: 2 }, '± 152 nT · −114 nT a year'],
   ])('in a window of %j the table has the cell %j', async (window, cellText) => {
-    jest.spyOn(Dimensions, 'get').mockReturnValue({ height: 844, scale: 2, ...window });
+    setWindow(window);
     await openCalculator();
     await computeField();
     expect(screen.getByText(cellText)).toBeOnTheScreen();
@@ -343,11 +356,31 @@ describe('keyboard and scrolling', () => {
       .UNSAFE_getAllByType(ScrollView)
       .flatMap((scrollView) => scrollView.findAllByProps({ accessibilityLabel: 'Compute' }));
 
+  async function openKeyboard() {
+    const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+  }
+
+  test('opening the keyboard scrolls the focused field and its label to the top', async () => {
+    await openCalculator();
+    const measureLayout: View['measureLayout'] = (_ancestor, onSuccess) =>
+      onSuccess(0, 300, 150, 48);
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({ measureLayout } as View);
+    await openKeyboard();
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 252, animated: true });
+  });
+
   test('Compute leaves the scrolling content while the keyboard is open', async () => {
     await openCalculator();
     expect(getComputeButtonsInScrollView()).not.toHaveLength(0);
-    const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
-    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+    await openKeyboard();
+    expect(getComputeButtonsInScrollView()).toHaveLength(0);
+    expect(screen.getByRole('button', { name: 'Compute' })).toBeOnTheScreen();
+  });
+
+  test('Compute is outside the scrolling content on a short screen', async () => {
+    setWindow({ width: 320, height: 568 });
+    await openCalculator();
     expect(getComputeButtonsInScrollView()).toHaveLength(0);
     expect(screen.getByRole('button', { name: 'Compute' })).toBeOnTheScreen();
   });
