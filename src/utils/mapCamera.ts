@@ -28,7 +28,7 @@ export interface MapCamera extends ViewportSize {
 }
 
 /** Mercator northing, in degrees of longitude. */
-function toNorthing(lat: number): number {
+export function toNorthing(lat: number): number {
   return toDegrees(Math.asinh(Math.tan(toRadians(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE)))));
 }
 

@@ -32,7 +32,13 @@ export function createSymbolPaths(kind: SymbolKind, { colors }: Theme): SymbolPa
       return [{ d: circlePath, fill: 'none', stroke: colors.text, strokeWidth: 2.5 }];
     case 'user':
       return [
-        { d: circlePath, fill: colors.seriesZ, fillOpacity: 0.3 },
+        {
+          d: circlePath,
+          fill: colors.seriesZ,
+          fillOpacity: 0.3,
+          stroke: colors.seriesZ,
+          strokeWidth: 1,
+        },
         { d: createCirclePath(DOT_RADIUS), fill: colors.seriesZ, ...outline },
       ];
     case 'waypoint':

@@ -1,5 +1,7 @@
 import type { Scene, SceneDriver } from '../scene';
 
+const RESIZE_DELAY_MS = 800;
+
 async function openCrowdMap(driver: SceneDriver): Promise<void> {
   await driver.openTab('Data');
   await driver.pressControl('Crowd map');
@@ -11,6 +13,8 @@ async function loadCrowdMap(driver: SceneDriver): Promise<void> {
 }
 
 async function waitForResponse(driver: SceneDriver): Promise<void> {
+  // A banner resizes the map, which then requests its area once more.
+  await driver.page.waitForTimeout(RESIZE_DELAY_MS);
   await driver.page.getByText('Loading readings').waitFor({ state: 'hidden' });
 }
 
@@ -20,8 +24,22 @@ export const SCENES: Scene[] = [
   {
     name: 'crowd-selected',
     async prepare(driver) {
+      // Like the server's, these points stay in place when the map resizes. One is at its center.
+      await driver.page.evaluate(() => {
+        const { backend } = simulator.services.platform;
+        const { fetchCrowdPoints } = backend;
+        backend.fetchCrowdPoints = async (bounds) => {
+          const result = await fetchCrowdPoints(bounds);
+          if (result.status === 'ok') {
+            result.value[0].lat = (bounds.minLat + bounds.maxLat) / 2;
+            result.value[0].lon = (bounds.minLon + bounds.maxLon) / 2;
+          }
+          backend.fetchCrowdPoints = async () => result;
+          return result;
+        };
+      });
       await loadCrowdMap(driver);
-      await driver.page.getByTestId('grid-map').click({ position: { x: 110, y: 120 } });
+      await driver.page.getByTestId('grid-map').click();
       await driver.waitForText(/Newest reading/);
     },
   },

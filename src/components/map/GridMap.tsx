@@ -9,7 +9,9 @@ import { useTheme } from '../../hooks/useTheme';
 import type { MapViewProps } from '../../types/map';
 import { panCamera, projectToCoordinates, zoomCamera } from '../../utils/mapCamera';
 import { pressOverlayAt } from '../../utils/pressOverlayAt';
+import { GraticuleLabels } from './GraticuleLabels';
 import { GraticuleLayer } from './GraticuleLayer';
+import { LandLayer } from './LandLayer';
 import { MapButton } from './MapButton';
 import { OverlayLayer } from './OverlayLayer';
 
@@ -66,10 +68,12 @@ export function GridMap(props: Omit<MapViewProps, 'onLoad'>): ReactElement {
         <View aria-hidden collapsable={false} style={tw`absolute inset-0`}>
           {camera && (
             <Svg width={camera.width} height={camera.height} pointerEvents="none">
-              <GraticuleLayer camera={camera} theme={theme} hasLabels={isInteractive} />
+              <LandLayer camera={camera} theme={theme} />
+              <GraticuleLayer camera={camera} theme={theme} />
               <OverlayLayer camera={camera} markers={markers} cells={cells} theme={theme} />
             </Svg>
           )}
+          {camera && isInteractive && <GraticuleLabels camera={camera} />}
         </View>
       </GestureDetector>
       {isInteractive && (
