@@ -33,3 +33,8 @@ export function computeValueAxis(
   ).find((multiples) => multiples.length >= minTickCount);
   return { min, max, ticks: ticks ?? [] };
 }
+
+/** 0 at the top of the plot, 1 at its bottom. */
+export function getAxisFraction({ min, max }: ValueAxis, value: number): number {
+  return (max - value) / (max - min);
+}

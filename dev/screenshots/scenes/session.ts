@@ -28,6 +28,8 @@ const showSummary = press('Summary', 'radio');
 const showAnomaly = press('Anomaly', 'checkbox');
 const showHeatMap = press('Heat map', 'checkbox');
 const pressMapCenter: Step = ({ page }) => page.getByTestId('grid-map').click();
+const pressMapCell: Step = ({ page }) =>
+  page.getByTestId('grid-map').click({ position: { x: 110, y: 110 } });
 
 /** Stores "Test walk" with the first readings of the newest demo session. */
 const seedShortSession =
@@ -115,11 +117,17 @@ export const SCENES: Scene[] = [
   createPastureScene('map', showMap),
   createPastureScene('map-anomaly', showMap, showAnomaly),
   createPastureScene('map-heat', showMap, showAnomaly, showHeatMap),
+  createPastureScene('map-cell', showMap, showHeatMap, pressMapCell),
   createPastureScene('map-marker', showSummary, press('Show on map'), pressMapCenter),
   createScene('map-trail-heat', 'survey', [openSession('Creek trail'), showMap, showHeatMap]),
   createPastureScene('summary', showSummary),
   createPastureScene('dialog-rename', press('Rename')),
   createPastureScene('dialog-delete', press('Delete recording')),
+  createScene('dialog-delete-recording', 'none', [
+    startRecording,
+    openSession('Recording, '),
+    press('Delete recording'),
+  ]),
   createPastureScene('dialog-marker-note', showSummary, press('Edit note of marker 2')),
   createPastureScene('dialog-marker-delete', showSummary, press('Delete marker 2')),
   createPastureScene('dialog-export-formats', press('More export formats')),

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useSessionExport } from '../../hooks/useSessionExport';
 import { useTheme } from '../../hooks/useTheme';
@@ -14,6 +14,9 @@ import { ButtonRow } from '../ui/ButtonRow';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+/** In a narrower window, the export icon would push Share onto a second row. */
+const MIN_ICON_WINDOW_WIDTH = 360;
+
 interface SessionFooterProps {
   session: Session;
   /** Shows the share state in place of the Share button. */
@@ -23,6 +26,7 @@ interface SessionFooterProps {
 export function SessionFooter({ session, isShareSettled }: SessionFooterProps): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('session');
+  const { width } = useWindowDimensions();
   const sessionExport = useSessionExport(session.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isExporting = sessionExport.activeFormat !== null;
@@ -34,7 +38,7 @@ export function SessionFooter({ session, isShareSettled }: SessionFooterProps): 
         <View style={tw`grow flex-row`}>
           <Button
             variant="secondary"
-            icon="download-outline"
+            icon={width < MIN_ICON_WINDOW_WIDTH ? undefined : 'download-outline'}
             label={t('exportCsv')}
             isDisabled={isExporting}
             onPress={() => sessionExport.startExport('csv')}

@@ -6,6 +6,7 @@ import { LineChart } from 'react-native-chart-kit/v2';
 import { FONT_FAMILIES } from '../../../constants/fonts';
 import { useTheme } from '../../../hooks/useTheme';
 import type { GraphData } from '../../../services/analysis/graphData';
+import type { Reading } from '../../../types/session';
 import type { ValueAxis } from '../../../utils/valueAxis';
 import { AXIS_FONT_SIZE } from './AxisLabel';
 import type { GraphSeries } from './graphSeries';
@@ -21,21 +22,31 @@ type ChartRow = {
   isolatedValue?: number | null;
 };
 
-/** A row without values breaks the lines. Those at both ends fix the time domain. */
+/** A row with only a reference value breaks the solid line, and continues the dashed one. */
 function createRows({ timeRange, segments }: GraphData, series: GraphSeries): ChartRow[] {
+  const createReferenceRow = (reading: Reading, timeMs = reading.timeMs): ChartRow => ({
+    timeMs,
+    reference: series.getReferenceValue?.(reading),
+  });
+  const readings = segments.flat();
   const segmentRows = segments.flatMap((segment) => [
+    createReferenceRow(segment[0]),
     ...segment.map((reading) => ({
-      timeMs: reading.timeMs,
+      ...createReferenceRow(reading),
       value: series.getValue(reading),
-      reference: series.getReferenceValue?.(reading),
       isolatedValue: segment.length === 1 ? series.getValue(reading) : null,
     })),
-    { timeMs: timeRange.endMs },
   ]);
-  return [{ timeMs: timeRange.startMs }, ...segmentRows, { timeMs: timeRange.endMs }];
+  // chart-kit takes the time domain from the rows.
+  return [
+    createReferenceRow(readings[0], timeRange.startMs),
+    ...segmentRows,
+    createReferenceRow(readings[readings.length - 1], timeRange.endMs),
+  ];
 }
 
 interface SeriesChartProps {
+  /** Holds at least one reading. */
   data: GraphData;
   series: GraphSeries;
   axis: ValueAxis;

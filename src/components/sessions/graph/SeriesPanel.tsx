@@ -7,14 +7,13 @@ import Svg, { Line } from 'react-native-svg';
 import { useFieldFormat } from '../../../hooks/useFieldFormat';
 import { useTheme } from '../../../hooks/useTheme';
 import type { GraphData } from '../../../services/analysis/graphData';
-import { containsTime, getTimeFraction } from '../../../services/analysis/timeRange';
 import type { Reading } from '../../../types/session';
-import { clamp } from '../../../utils/numbers';
-import { computeValueAxis, type ValueAxis } from '../../../utils/valueAxis';
+import { computeValueAxis, getAxisFraction } from '../../../utils/valueAxis';
 import { AppText } from '../../ui/AppText';
 import { Quantity } from '../../ui/Quantity';
 import { SeriesLabel } from '../../ui/SeriesLabel';
 import { AXIS_FONT_SIZE, AxisLabel, VALUE_AXIS_WIDTH } from './AxisLabel';
+import { Cursor } from './Cursor';
 import { listValues, type GraphSeries } from './graphSeries';
 import { SeriesChart } from './SeriesChart';
 
@@ -29,14 +28,9 @@ interface SeriesPanelProps {
   selectedReadingAtom: Atom<Reading>;
 }
 
-/** 0 at the top of the plot, 1 at its bottom. */
-function getAxisFraction({ min, max }: ValueAxis, value: number): number {
-  return clamp((max - value) / (max - min), 0, 1);
-}
-
 /** One series on its own scale. Memoized: a selection re-renders only the value and the cursor. */
 export const SeriesPanel = memo(function SeriesPanel(props: SeriesPanelProps): ReactElement {
-  const { data, series } = props;
+  const { data, series, selectedReadingAtom } = props;
   const { tw } = useTheme();
   const { t } = useTranslation('session');
   const formatField = useFieldFormat();
@@ -92,7 +86,12 @@ export const SeriesPanel = memo(function SeriesPanel(props: SeriesPanelProps): R
             />
           </>
         )}
-        <Cursor {...props} axis={axis} />
+        <Cursor
+          timeRange={data.timeRange}
+          axis={axis}
+          series={series}
+          selectedReadingAtom={selectedReadingAtom}
+        />
       </View>
     </>
   );
@@ -123,32 +122,5 @@ function SelectedValue({ series, selectedReadingAtom }: SeriesPanelProps): React
       unit={t('nanotesla')}
       variant="captionStrong"
     />
-  );
-}
-
-function Cursor({
-  data: { timeRange },
-  series,
-  selectedReadingAtom,
-  axis,
-}: SeriesPanelProps & { axis: ValueAxis }): ReactElement | null {
-  const { tw } = useTheme();
-  const reading = useAtomValue(selectedReadingAtom);
-  if (!containsTime(timeRange, reading.timeMs)) return null;
-
-  const value = series.getValue(reading);
-  const left = `${100 * getTimeFraction(timeRange, reading.timeMs)}%` as const;
-  return (
-    <>
-      <View style={[tw`absolute inset-y-0 w-px bg-secondary opacity-70`, { left }]} />
-      {value !== null && (
-        <View
-          style={[
-            tw`absolute -ml-1 -mt-[5px] h-2.5 w-2.5 rounded-full border-2 border-surface bg-${series.tone}`,
-            { left, top: `${100 * getAxisFraction(axis, value)}%` },
-          ]}
-        />
-      )}
-    </>
   );
 }
