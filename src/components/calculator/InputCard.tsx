@@ -44,6 +44,7 @@ export function InputCard({ calculator, fieldRefs, computeButton }: InputCardPro
       {errors.date === 'outsideEdition' && (
         <EditionHint form={form} onSelectEdition={(edition) => submitForm({ ...form, edition })} />
       )}
+      <LocateFailureBanner state={locateState} />
       <FieldGrid minFieldWidth={MIN_BUTTON_WIDTH}>
         <Button
           variant="secondary"
@@ -61,7 +62,6 @@ export function InputCard({ calculator, fieldRefs, computeButton }: InputCardPro
           style={tw`min-h-11`}
         />
       </FieldGrid>
-      <LocateFailureBanner state={locateState} />
       {computeButton}
     </Card>
   );
