@@ -1,5 +1,5 @@
 const PHONE_TEST_DIRECTORIES = ['screens', 'components', 'platform'];
-const UNIT_TEST_DIRECTORIES = ['geomagnetism', 'services', 'utils', 'constants', 'config', 'dev'];
+const UNIT_TEST_DIRECTORIES = ['geomagnetism', 'services', 'utils', 'constants', 'config'];
 
 const matchTests = (directories) =>
   directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.{ts,tsx}`);

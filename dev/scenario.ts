@@ -28,6 +28,8 @@ export const scenarioSchema = z.strictObject({
   storage: z.enum(['browser', 'memory']).default('browser'),
   data: z.enum(['none', 'survey', 'large', 'many']).default('none'),
   welcome: z.enum(['show', 'skip']).default('show'),
+  /** The system text size that layouts read. The browser does not scale the text itself. */
+  fontScale: z.coerce.number().default(1),
   /** The clock's time at launch. */
   time: z.iso.datetime().optional(),
 });

@@ -41,7 +41,7 @@ async function openPage(browser: Browser, layout: Layout, pixelRatio: number): P
   await page.routeWebSocket(/.*/, () => {});
   // tsx wraps named functions in `__name(...)`, which functions that run in the page then call.
   await page.addInitScript('globalThis.__name = (target) => target');
-  if (layout.hasLargeText) await page.addInitScript(emulateLargeText);
+  if (layout.fontScale === 2) await page.addInitScript(emulateLargeText);
   return page;
 }
 
@@ -67,7 +67,11 @@ export async function captureScene(
     });
 
   try {
-    const url = createScenarioUrl(previewUrl, { ...DEFAULT_SCENARIO, ...scene.scenario });
+    const url = createScenarioUrl(previewUrl, {
+      ...DEFAULT_SCENARIO,
+      ...scene.scenario,
+      fontScale: LAYOUTS[layoutName].fontScale,
+    });
     await page.goto(url, { timeout: LAUNCH_TIMEOUT_MS });
     await page.locator('[role="tablist"]').waitFor({ timeout: LAUNCH_TIMEOUT_MS });
     await scene.prepare?.(new SceneDriver(page));

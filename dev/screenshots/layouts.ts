@@ -1,13 +1,13 @@
 export interface Layout {
   viewport: { width: number; height: number };
   safeAreaInsets: { top: number; bottom: number };
-  hasLargeText: boolean;
+  fontScale: 1 | 2;
 }
 
 const REGULAR: Layout = {
   viewport: { width: 390, height: 844 },
   safeAreaInsets: { top: 47, bottom: 34 },
-  hasLargeText: false,
+  fontScale: 1,
 };
 
 export const LAYOUTS = {
@@ -15,9 +15,9 @@ export const LAYOUTS = {
   small: {
     viewport: { width: 320, height: 568 },
     safeAreaInsets: { top: 20, bottom: 0 },
-    hasLargeText: false,
+    fontScale: 1,
   },
-  'large-text': { ...REGULAR, hasLargeText: true },
+  'large-text': { ...REGULAR, fontScale: 2 },
 } satisfies Record<string, Layout>;
 
 export type LayoutName = keyof typeof LAYOUTS;
@@ -29,7 +29,9 @@ export type LayoutName = keyof typeof LAYOUTS;
 export function emulateLargeText(): void {
   const scaledElements = new WeakSet<Element>();
   new MutationObserver(() => {
-    for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"], input')) {
+    for (const element of document.querySelectorAll<HTMLElement>(
+      '[dir="auto"], [dir="auto"] > span, input',
+    )) {
       if (scaledElements.has(element)) continue;
       scaledElements.add(element);
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
