@@ -22,10 +22,10 @@ export function ClearDataDialog({ onClose }: { onClose: () => void }): ReactElem
       deleteData={() => clearStoredData(services)}
       onClose={onClose}
     >
-      <AppText color="secondary">{t('clear.kept')}</AppText>
       {isRecording && (
         <Banner tone="warning" icon="warning" message={t('clear.recordingWarning')} />
       )}
+      <AppText color="secondary">{t('clear.kept')}</AppText>
     </DeletionDialog>
   );
 }

@@ -8,6 +8,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import type { Session } from '../../types/session';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { ShareBadge } from '../sharing/ShareBadge';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -34,7 +35,7 @@ export const SessionCard = memo(function SessionCard({
 
   const { id, name, startedAt, endedAt, readingCount, meanF } = session;
   const time = formatTime(Date.parse(startedAt));
-  const readings = t('common:readingCount', { count: readingCount });
+  const readings = preventLineBreaks(t('common:readingCount', { count: readingCount }));
   const details =
     endedAt === null
       ? t('session.detailsWhileRecording', { time, readings })

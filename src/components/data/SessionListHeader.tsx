@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import type { Session } from '../../types/session';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -31,7 +32,7 @@ export function SessionListHeader({
           <AppText variant="caption" color="secondary" isNumeric style={tw`min-w-[40%] flex-1`}>
             {t('totals', {
               sessions: t('sessionCount', { count: sessions.length }),
-              readings: t('common:readingCount', { count: readingCount }),
+              readings: preventLineBreaks(t('common:readingCount', { count: readingCount })),
             })}
           </AppText>
           <Button

@@ -1,7 +1,6 @@
 import { check as parseGeoJson } from '@placemarkio/check-geojson';
 import { kml as convertKml } from '@tmcw/togeojson';
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
-import type { FeatureCollection } from 'geojson';
 import { parse as parseCsv } from 'papaparse';
 
 import { createServices } from '../../../src/services/createServices';
@@ -78,7 +77,7 @@ describe.each([
   {
     format: 'geojson' as const,
     noteProperty: 'note',
-    parseFeatures: (text: string) => (parseGeoJson(text) as FeatureCollection).features,
+    parseFeatures: (text: string) => (parseGeoJson(text) as { features: unknown[] }).features,
   },
   {
     format: 'kml' as const,
