@@ -78,7 +78,7 @@ export const SCENES: Scene[] = [
     async prepare(driver) {
       await driver.page.evaluate(() => {
         const { backgroundTask } = simulator.platform;
-        backgroundTask.start = Promise.reject.bind(Promise, new Error('Simulated start failure'));
+        backgroundTask.start = () => Promise.reject(new Error('Simulated start failure'));
       });
       await turnOn(driver);
     },
