@@ -71,8 +71,8 @@ export function createUploadScheduler(
     const delaysMs = store.get(hasStorageErrorAtom)
       ? [STORAGE_RETRY_DELAY_MS]
       : getQueuedSessions().map(({ share }) => getDelayMs(share));
-    if (isStarted && delaysMs.length > 0)
-      retryTimer = setTimeout(requestRun, Math.min(...delaysMs));
+    if (!isStarted || delaysMs.length === 0) return;
+    retryTimer = setTimeout(requestRun, Math.min(...delaysMs));
   }
 
   async function uploadSessions(
