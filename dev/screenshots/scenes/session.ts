@@ -31,6 +31,14 @@ const pressMapCenter: Step = ({ page }) => page.getByTestId('grid-map').click();
 const pressMapCell: Step = ({ page }) =>
   page.getByTestId('grid-map').click({ position: { x: 110, y: 110 } });
 
+const scrubGraph: Step = async ({ page }) => {
+  await page.getByRole('slider', { name: /^Graph from/ }).waitFor();
+  await page.mouse.move(250, 400);
+  await page.mouse.down();
+  await page.mouse.move(120, 400, { steps: 30 });
+  await page.mouse.up();
+};
+
 /** Stores "Test walk" with the first readings of the newest demo session. */
 const seedShortSession =
   (readingCount: number): Step =>
@@ -106,6 +114,7 @@ const createLargeScene = (name: string, ...steps: Step[]): Scene =>
 
 export const SCENES: Scene[] = [
   createPastureScene('graph'),
+  createPastureScene('graph-scrubbed', scrubGraph),
   createPastureScene('graph-zoomed', press('Zoom in'), press('Zoom in'), press('Marker 2')),
   createPastureScene('graph-anomaly', showAnomaly, press('Horizontal H', 'checkbox')),
   createPastureScene(
