@@ -1,4 +1,4 @@
-import { startOfDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 
 export interface DayGroup<Item> {
   /** Unix time of local midnight. */

@@ -1,4 +1,7 @@
-import { isMatch, isValid, lightFormat, parse } from 'date-fns';
+import { isMatch } from 'date-fns/isMatch';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parse } from 'date-fns/parse';
 
 import type { ParseResult } from '../types/parsing';
 import { normalizeTypedText } from './typedText';

@@ -2,22 +2,19 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSaveFailedToast } from '../../hooks/useSaveFailedToast';
 import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
 import { Banner } from '../ui/Banner';
 
 export function UnreadableSettingsBanner(): ReactElement | null {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('settings');
   const { settings } = useServices();
-  const showToast = useToast();
+  const showSaveFailed = useSaveFailedToast();
   const isUnreadable = useAtomValue(settings.isUnreadableAtom);
   if (!isUnreadable) return null;
 
-  function replaceSettings(): void {
-    settings
-      .replaceUnreadableSettings()
-      .catch(() => showToast({ tone: 'danger', message: t('common:saveFailed') }));
-  }
+  const replaceSettings = (): Promise<void> =>
+    settings.replaceUnreadableSettings().catch(showSaveFailed);
 
   return (
     <Banner

@@ -1,4 +1,6 @@
-import { isSameDay, minutesToMilliseconds, minutesToSeconds } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import { atom, type Atom } from 'jotai/vanilla';
 
 import type { LocationFix } from '../../types/location';

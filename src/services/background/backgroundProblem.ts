@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import type { Schedule } from './readingSchedule';
 import type { TaskProblem } from './taskController';

@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
 
 import type { Unsubscribe } from '../../types/platform';

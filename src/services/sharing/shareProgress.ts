@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import type { Session, ShareProgress } from '../../types/session';
 import type { Settings } from '../settings/settingsSchema';

@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import Svg, { G } from 'react-native-svg';
 
