@@ -24,9 +24,10 @@ export type LayoutName = keyof typeof LAYOUTS;
 
 /**
  * Runs in the page. A browser has no system text size, so this applies what a phone at 200% would,
- * with the limits of `AppText`. Icons, SVG text and tab labels do not scale on a phone either.
+ * with the limits of `AppText`. Icons, SVG text, tab and graticule labels do not scale on a phone either.
  */
 export function emulateLargeText(): void {
+  const unscaledSelector = '[role="tablist"], [data-testid="graticule-labels"]';
   const scaledElements = new WeakSet<Element>();
   new MutationObserver(() => {
     for (const element of document.querySelectorAll<HTMLElement>(
@@ -35,7 +36,7 @@ export function emulateLargeText(): void {
       if (scaledElements.has(element)) continue;
       scaledElements.add(element);
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      if (fontFamily.includes('ionicons') || element.closest('[role="tablist"]')) continue;
+      if (fontFamily.includes('ionicons') || element.closest(unscaledSelector)) continue;
       const scale = parseFloat(fontSize) >= 24 ? 1.2 : 2;
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
       element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;

@@ -48,7 +48,7 @@ export function GraticuleLabels({ camera }: { camera: MapCamera }): ReactElement
 
   const { width, height } = LABEL_SIZE;
   return (
-    <View pointerEvents="none" style={tw`absolute inset-0`}>
+    <View testID="graticule-labels" pointerEvents="none" style={tw`absolute inset-0`}>
       {meridians
         .filter(({ position }) => position > width / 2 && position < camera.width - width / 2)
         .map(({ degrees, position }) =>
