@@ -5,6 +5,7 @@ import {
   withAndroidStyles,
   withGradleProperties,
   withInfoPlist,
+  withXcodeProject,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
@@ -51,6 +52,14 @@ const withoutBackgroundFetch: ConfigPlugin = (config) =>
   withInfoPlist(config, (modConfig) => {
     const modes = modConfig.modResults.UIBackgroundModes as string[];
     modConfig.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+    return modConfig;
+  });
+
+/** Moves about 1 MB of debug information from the bytecode to a source map, as Android does. */
+const withReleaseSourceMap: ConfigPlugin = (config) =>
+  withXcodeProject(config, (modConfig) => {
+    const sourceMapPath = '"$(DERIVED_FILE_DIR)/main.jsbundle.map"';
+    modConfig.modResults.addBuildProperty('SOURCEMAP_FILE', sourceMapPath, 'Release');
     return modConfig;
   });
 
@@ -137,6 +146,7 @@ const LOCAL_PLUGINS = [
   withAccentColor,
   withDarkPrimaryColor,
   withoutBackgroundFetch,
+  withReleaseSourceMap,
 ];
 
 export default LOCAL_PLUGINS.reduce((result, applyPlugin) => applyPlugin(result), config);
