@@ -23,10 +23,28 @@ it('reports the first sample without smoothing', () => {
   });
 });
 
-it('smooths a sudden turn', () => {
-  const [, orientation] = filterAttitudes([{ heading: 100 }, { heading: 140 }]);
+it('reduces a jitter of ±3° to less than ±0.5°', () => {
+  const jitter = Array.from({ length: 100 }, (_, index) => ({ heading: index % 2 ? 97 : 103 }));
 
-  expect(orientation.magneticHeading).toBeCloseTo(104, 0);
+  const errors = filterAttitudes([{ heading: 100 }, ...jitter]).map(
+    ({ magneticHeading }) => magneticHeading - 100,
+  );
+
+  expect(Math.max(...errors.map(Math.abs))).toBeLessThan(0.5);
+});
+
+it.each([60, -60])('has no lag in a turn of %d° a second', (degreesPerSecond) => {
+  const attitudes = Array.from({ length: 51 }, (_, index) => ({
+    heading: 100 + (degreesPerSecond * index) / 50,
+  }));
+
+  expect(filterAttitudes(attitudes).at(-1)?.magneticHeading).toBeCloseTo(100 + degreesPerSecond);
+});
+
+it('does not overshoot the end of a turn', () => {
+  const orientations = filterAttitudes([{ heading: 100 }, ...Array(100).fill({ heading: 140 })]);
+
+  expect(Math.max(...orientations.map(({ magneticHeading }) => magneticHeading))).toBeCloseTo(140);
 });
 
 it('goes from 359° to 1° through north', () => {

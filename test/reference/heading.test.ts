@@ -40,12 +40,12 @@ it('is within 9° RMS of motion capture on a real trace, before display smoothin
   expect(rmsErrorDeg).toBeLessThan(9);
 });
 
-it('is within 15° RMS with the lag of display smoothing', async () => {
+it('is within 9° RMS of motion capture on a real trace, after display smoothing', async () => {
   const filter = createOrientationFilter();
 
   const rmsErrorDeg = await computeRmsErrorDeg(
     (sample) => filter.estimateOrientation(sample)?.magneticHeading ?? null,
   );
 
-  expect(rmsErrorDeg).toBeLessThan(15);
+  expect(rmsErrorDeg).toBeLessThan(9);
 });
