@@ -2,17 +2,23 @@ import type { ParseResult } from '../types/parsing';
 import { convertDecimal, DECIMAL_PATTERN, normalizeTypedText } from './typedText';
 
 export type AngleErrorCode =
-  'empty' | 'malformed' | 'misplacedDecimals' | 'minutesOutOfRange' | 'secondsOutOfRange';
+  | 'empty'
+  | 'malformed'
+  | 'packedDigits'
+  | 'misplacedDecimals'
+  | 'minutesOutOfRange'
+  | 'secondsOutOfRange';
 
-const SUBUNIT = String.raw`(\d+(?:[.,]\d*)?)`;
+/** Minutes and seconds are never padded to three digits, so `40 015` is not 40°15'. */
+const SUBUNIT = String.raw`(?!0\d\d)(\d+(?:[.,]\d*)?)`;
 const ANGLE_PATTERNS = [
   new RegExp(`^${DECIMAL_PATTERN}(?: ?°)?$`),
   new RegExp(`^${DECIMAL_PATTERN}(?: ?[°:] ?| )${SUBUNIT}(?: ?')?$`),
   new RegExp(`^${DECIMAL_PATTERN}(?: ?[°:] ?| )${SUBUNIT}(?: ?[':] ?| )${SUBUNIT}(?: ?")?$`),
 ];
 
-/** In NMEA and aviation notation `0030` is 0°30', which must not be read as 30°. */
-const PACKED_DEGREES_AND_MINUTES = /^0\d{3}/;
+/** `0030` and `4038` are degrees and minutes in aviation notation, or lack a decimal separator. */
+const PACKED_DIGITS = /^\d{4}/;
 
 /** Rewrites every spelling of degrees, minutes and seconds as `°`, `'` and `"`. */
 export function normalizeAngleText(text: string): string {
@@ -35,9 +41,8 @@ export function parseAngle(text: string): ParseResult<{ degrees: number }, Angle
   if (angleText === '') return { isValid: false, errorCode: 'empty' };
 
   const match = ANGLE_PATTERNS.map((pattern) => pattern.exec(angleText)).find(Boolean);
-  if (!match || PACKED_DEGREES_AND_MINUTES.test(angleText)) {
-    return { isValid: false, errorCode: 'malformed' };
-  }
+  if (!match) return { isValid: false, errorCode: 'malformed' };
+  if (PACKED_DIGITS.test(angleText)) return { isValid: false, errorCode: 'packedDigits' };
 
   const parts = match.slice(1);
   if (parts.slice(0, -1).some((part) => /[.,]/.test(part))) {

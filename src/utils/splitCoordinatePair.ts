@@ -1,5 +1,5 @@
 import type { SignedText } from '../types/parsing';
-import { parseAngle } from './parseAngle';
+import { parseAngle, type AngleErrorCode } from './parseAngle';
 import { splitHemisphere, type Axis, type CoordinateText } from './parseCoordinate';
 import { normalizeTypedText } from './typedText';
 
@@ -9,22 +9,30 @@ export type CoordinatePair = Record<Axis, SignedText>;
 const MAX_PAIR_LENGTH = 120;
 
 /** Punctuation, a space, or the empty position beside a hemisphere letter in `N40W105`. */
-const SEPARATORS = / ?[,;/] ?| |(?=[nsew])|(?<=[nsew])/gi;
+const SEPARATORS = / ?[,;/] ?| - | |(?=[nsew])|(?<=[nsew])/gi;
+
+const PARENTHESIZED_PAIR = /^\( ?(.*?) ?\)$/;
+const LABELED_PAIR = /^lat(?:itude)?[:=]? ?(.+?)[,;]? (?:longitude|long?|lng)[:=]? ?(.+)$/i;
+
+/** A value with one of these errors is still split off, so that its own field names the cause. */
+const RANGE_ERROR_CODES: AngleErrorCode[] = [
+  'packedDigits',
+  'minutesOutOfRange',
+  'secondsOutOfRange',
+];
 
 /** Returns null unless `text` has the syntax of one coordinate. Ranges are not checked. */
 function readCoordinateText(text: string, axis: Axis): CoordinateText | null {
   const coordinateText = splitHemisphere(text, axis);
   if (!coordinateText.isValid) return null;
   const angle = parseAngle(coordinateText.unsignedText);
-  const isWellFormed =
-    angle.isValid || ['minutesOutOfRange', 'secondsOutOfRange'].includes(angle.errorCode);
-  return isWellFormed ? coordinateText : null;
+  return angle.isValid || RANGE_ERROR_CODES.includes(angle.errorCode) ? coordinateText : null;
 }
 
 /** False where the text could be one mistyped value, such as `40. 5`, `40 ,5` or `40.5 - 30.5`. */
 function isEvidentPair(firstText: string, separator: string, secondText: string): boolean {
   const texts = [firstText, secondText];
-  if (secondText.startsWith('- ')) return false;
+  if (separator === ' - ' || secondText.startsWith('- ')) return false;
   if (secondText.startsWith('-') || /;|, /.test(separator)) return true;
   if (separator.includes(',') && texts.some((text) => /\d\.\d/.test(text))) return true;
   return texts.every((text) => /\d[.,]\d|°/.test(text));
@@ -55,8 +63,9 @@ function readPair(firstText: string, separator: string, secondText: string): Coo
 
 /** Returns null for one coordinate, and for text that splits in no way or in several ways. */
 export function splitCoordinatePair(text: string): CoordinatePair | null {
-  const pairText = normalizeTypedText(text).replace(/^\( ?(.*?) ?\)$/, '$1');
-  if (pairText.length > MAX_PAIR_LENGTH) return null;
+  const typedText = normalizeTypedText(text);
+  if (typedText.length > MAX_PAIR_LENGTH) return null;
+  const pairText = typedText.replace(PARENTHESIZED_PAIR, '$1').replace(LABELED_PAIR, '$1; $2');
   if (readCoordinateText(pairText, 'latitude') || readCoordinateText(pairText, 'longitude')) {
     return null;
   }

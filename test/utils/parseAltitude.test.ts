@@ -13,6 +13,8 @@ describe('parseAltitude', () => {
     ['1655m', 1.655],
     ['-430 metres', -0.43],
     ['35000 ft', 10.668],
+    ['35,000 ft', 10.668],
+    ['1,655 m', 1.655],
   ])('reads %j as %d km', (text, altKm) => {
     expect(parseAltitude(text, '.')).toEqual({ isValid: true, altKm: expect.closeTo(altKm, 9) });
   });
@@ -24,7 +26,8 @@ describe('parseAltitude', () => {
     ['1 000', 'malformed'],
     ['1,000.5', 'malformed'],
     ['1,000', 'ambiguousSeparator'],
-    ['5,280 ft', 'ambiguousSeparator'],
+    ['35.000 ft', 'ambiguousSeparator'],
+    ['1.655 m', 'ambiguousSeparator'],
     ['-1.001', 'outOfRange'],
     ['850.01', 'outOfRange'],
   ])('refuses %j as %s', (text, errorCode) => {
@@ -35,11 +38,12 @@ describe('parseAltitude', () => {
     expect(parseAltitude('1,655', ',')).toEqual({ isValid: true, altKm: 1.655 });
   });
 
-  test('refuses three digits after a point in a decimal-comma locale', () => {
-    expect(parseAltitude('1.655', ',')).toEqual({
-      isValid: false,
-      errorCode: 'ambiguousSeparator',
-    });
+  test('reads a point as a thousands separator of meters in a decimal-comma locale', () => {
+    expect(parseAltitude('1.655 m', ',')).toEqual({ isValid: true, altKm: 1.655 });
+  });
+
+  test.each(['1.655', '35,000 ft'])('refuses %j in a decimal-comma locale', (text) => {
+    expect(parseAltitude(text, ',')).toEqual({ isValid: false, errorCode: 'ambiguousSeparator' });
   });
 
   test('checks the range after applying the default sign', () => {

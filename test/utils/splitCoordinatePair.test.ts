@@ -35,13 +35,21 @@ describe('splitCoordinatePair', () => {
     '40d0m54sN 105d16m12sW',
     '105.27 W, 40.015 N',
     'W105 16.2 N40 0.9',
+    'N 40.015 - W 105.27',
+    '40-00-54.0000N / 105-16-12.0000W',
+    'Lat: 40.015, Lon: -105.27',
+    'latitude 40.015\nlongitude -105.27',
+    'lat=40.015; lng=-105.27',
   ])('reads %j as 40.015, −105.27', (text) => {
     expect(parsePair(text)).toEqual([expect.closeTo(40.015, 9), expect.closeTo(-105.27, 9)]);
   });
 
-  test.each(['40, 105', '40.0 105.0', '40.0,105', '40° 105°'])('reads %j as 40, 105', (text) => {
-    expect(parsePair(text)).toEqual([40, 105]);
-  });
+  test.each(['40, 105', '40.0 105.0', '40.0,105', '40° 105°', '40°N – 105°E'])(
+    'reads %j as 40, 105',
+    (text) => {
+      expect(parsePair(text)).toEqual([40, 105]);
+    },
+  );
 
   test.each([
     ['a decimal comma', '40,105'],
@@ -50,6 +58,7 @@ describe('splitCoordinatePair', () => {
     ['a space after the decimal point', '40. 5'],
     ['a space before the decimal comma', '40 ,5'],
     ['a dash that may be a sign or a separator', '40.5 - 30.5'],
+    ['labeled values whose longitude comes first', 'Lon: 10.5, Lat: 50.5'],
     ['an exponent', '1e-5'],
     ['numbers that split in several ways', '40 30 15 10'],
     ['two latitudes', '40 N 50 S'],
@@ -65,6 +74,10 @@ describe('splitCoordinatePair', () => {
 
   test('does not swap a pair without letters whose first value is out of range', () => {
     expect(parsePair('-105.27, 40.015')).toEqual(['outOfRange', 40.015]);
+  });
+
+  test('splits a pair in packed aviation notation, so that each field names the cause', () => {
+    expect(parsePair('4038N07346W')).toEqual(['packedDigits', 'packedDigits']);
   });
 
   test('never splits a single coordinate', () => {

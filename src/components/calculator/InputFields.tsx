@@ -21,7 +21,7 @@ import { SignToggle } from './SignToggle';
 /** Fits a whole date beside its button. */
 const MIN_FIELD_WIDTH = 150;
 
-/** iOS's decimal pad lacks the space between degrees and minutes, and the hyphen of a date. */
+/** iOS's decimal pad lacks the space before minutes, the hyphen of a date and the letters of `ft`. */
 const PUNCTUATION_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 type FieldProps = ComponentProps<typeof TextField>;
@@ -79,7 +79,6 @@ export function InputFields({ calculator, fieldRefs }: InputFieldsProps): ReactE
       <TextField
         {...getSignedFieldProps('altitude', 'date')}
         label={t('fields.altitudeWithUnit')}
-        keyboardType="decimal-pad"
       />
       <TextField
         {...getFieldProps('date')}
