@@ -13,7 +13,13 @@ import {
   type PlanePoint,
   type PlaneProjection,
 } from './mapGeometry';
-import { streamReadingsInView, type SessionSnapshot, type TaskOptions } from './sessionSnapshot';
+import {
+  loadReadingsInView,
+  streamReadingsInView,
+  WHOLE_SESSION,
+  type SessionSnapshot,
+  type TaskOptions,
+} from './sessionSnapshot';
 
 /** Ignores the few inaccurate fixes that a receiver gives while it starts. */
 const ACCURACY_QUANTILE = 0.9;
@@ -37,8 +43,10 @@ interface Grid {
 }
 
 /** Cells smaller than this would show the position error as detail. */
-function computeAccuracyM({ representativeReadings }: SessionSnapshot): number {
-  const accuracies = representativeReadings.flatMap((reading) => reading.horizAccM ?? []);
+async function loadAccuracyM(snapshot: SessionSnapshot, signal?: AbortSignal): Promise<number> {
+  // A short session has too few representative readings to outnumber its first fix.
+  const { readings } = await loadReadingsInView(snapshot, WHOLE_SESSION, { signal });
+  const accuracies = readings.flatMap((reading) => reading.horizAccM ?? []);
   return accuracies.length === 0 ? 0 : computeQuantile(accuracies, ACCURACY_QUANTILE);
 }
 
@@ -101,7 +109,8 @@ export async function loadHeatMap(
   options?: TaskOptions,
 ): Promise<HeatMapCell[]> {
   const projection = createPlaneProjection(sessionBounds);
-  const initialCellSizeM = computeInitialCellSizeM(area, computeAccuracyM(snapshot));
+  const accuracyM = await loadAccuracyM(snapshot, options?.signal);
+  const initialCellSizeM = computeInitialCellSizeM(area, accuracyM);
   let grid: Grid = { cellSizeM: initialCellSizeM, bins: new Map() };
 
   await streamReadingsInView(

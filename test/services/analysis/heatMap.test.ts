@@ -91,6 +91,13 @@ test('makes cells no smaller than the GPS accuracy', async () => {
   expect(new Set(cells.map((cell) => cell.sizeM))).toEqual(new Set([25]));
 });
 
+test("ignores a receiver's inaccurate first fixes in the cell size", async () => {
+  const cells = await loadCells(
+    createTestReadings(100, (index) => ({ horizAccM: index < 3 ? 65 : 4 })),
+  );
+  expect(cells[0].sizeM).toBe(4);
+});
+
 test('leaves the ground between two lines blank', async () => {
   const cells = await loadCells(
     createTestReadings(80, (index) => getPositionAt(index < 40 ? 0 : 42, index % 40)),
