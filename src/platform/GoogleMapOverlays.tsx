@@ -4,6 +4,7 @@ import { Marker, Polygon } from 'react-native-maps';
 
 import { DOT_IMAGES, SYMBOL_IMAGES } from '../../assets/images/markers';
 import { CELL_OPACITY } from '../constants/map';
+import type { Coordinates } from '../types/location';
 import type { MapCell, MapMarker } from '../types/map';
 import type { ThemeName } from '../types/theme';
 import { getPaletteIndex, getPaletteName, getRampColor } from '../utils/colorRamps';
@@ -15,7 +16,7 @@ const CELL_ALPHA_HEX = Math.round(CELL_OPACITY * 255).toString(16);
 interface GoogleMarkerProps {
   marker: MapMarker;
   themeName: ThemeName;
-  onPress: (markerId: string) => void;
+  onPress: (position: Coordinates) => void;
 }
 
 /** An image, because child views are clipped on the New Architecture and `pinColor` keeps only the hue. */
@@ -26,7 +27,6 @@ export function GoogleMarker({ marker, themeName, onPress }: GoogleMarkerProps):
           getPaletteIndex(marker.color.fraction)
         ]
       : SYMBOL_IMAGES[themeName][marker.kind];
-  const isPressable = marker.kind === 'dot' || marker.kind === 'waypoint';
   return (
     <Marker
       coordinate={{ latitude: marker.lat, longitude: marker.lon }}
@@ -35,9 +35,11 @@ export function GoogleMarker({ marker, themeName, onPress }: GoogleMarkerProps):
       anchor={CENTER_ANCHOR}
       tracksViewChanges={false}
       zIndex={Z_INDEXES[marker.kind]}
-      tappable={isPressable}
+      // iOS centers the map on a tapped marker, so there the tap goes to the map. Android ignores
+      // `tappable` and reports the topmost marker, which can be the selection ring.
+      tappable={false}
       stopPropagation
-      onPress={() => isPressable && onPress(marker.id)}
+      onPress={() => onPress(marker)}
     />
   );
 }

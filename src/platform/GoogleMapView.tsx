@@ -7,6 +7,7 @@ import MapView, {
   type Region,
 } from 'react-native-maps';
 
+import type { Coordinates } from '../types/location';
 import type { MapBounds, MapViewProps } from '../types/map';
 import { normalizeBounds } from '../utils/geo';
 import { fitCamera, getVisibleBounds, type MapCamera, type ViewportSize } from '../utils/mapCamera';
@@ -76,9 +77,12 @@ function SizedGoogleMap(props: MapViewProps & { size: ViewportSize }): ReactElem
     if (isReady) showBounds(cameraBounds);
   }, [cameraBounds, isReady]);
 
+  function pressPosition(position: Coordinates): void {
+    pressOverlayAt(position, fitCamera(visibleBoundsRef.current, size), props);
+  }
+
   function handleMapPress({ nativeEvent: { coordinate } }: MapPressEvent): void {
-    const tap = { lat: coordinate.latitude, lon: coordinate.longitude };
-    pressOverlayAt(tap, fitCamera(visibleBoundsRef.current, size), props);
+    pressPosition({ lat: coordinate.latitude, lon: coordinate.longitude });
   }
 
   return (
@@ -112,7 +116,7 @@ function SizedGoogleMap(props: MapViewProps & { size: ViewportSize }): ReactElem
           key={marker.id}
           marker={marker}
           themeName={theme.name}
-          onPress={props.onMarkerPress}
+          onPress={pressPosition}
         />
       ))}
     </MapView>

@@ -204,6 +204,25 @@ describe('taps', () => {
     expect(onCellPress).toHaveBeenCalledWith('cell');
   });
 
+  test('a tap on the selection ring presses the waypoint below it', () => {
+    const { onMarkerPress } = renderMap({
+      markers: [
+        { id: 'ring', kind: 'selection', lat: 0, lon: 10 },
+        { id: 'note', kind: 'waypoint', lat: 0, lon: 10 },
+      ],
+    });
+
+    fireEvent.press(getNativeChildren('NativeMarker')[0]);
+
+    expect(onMarkerPress).toHaveBeenCalledWith('note');
+  });
+
+  test('a dot is not tappable, because iOS would center the map on it', () => {
+    renderMap();
+
+    expect(getNativeChildren('NativeMarker')[0].props.tappable).toBe(false);
+  });
+
   test('the selection ring cannot be pressed', () => {
     const { onMarkerPress } = renderMap({
       markers: [{ id: 'ring', kind: 'selection', lat: 0, lon: 10 }],
