@@ -8,6 +8,9 @@ import type { SessionSnapshot, TaskOptions } from '../services/analysis/sessionS
 import type { MapBounds } from '../types/map';
 import { useTask, type TaskState } from './useTask';
 
+/** Medians already reject spikes, so two strong cells are an anomaly that the scale must hold. */
+const MAX_TRIMMED_CELL_COUNT = 1;
+
 /** Either the dots or the heat map's cells, with the quantity and the scale that color them. */
 export interface MapLayer {
   quantity: Quantity;
@@ -38,7 +41,9 @@ export function useMapLayer(request: MapLayerRequest): TaskState<MapLayer> {
           : [];
         const values = [...dots.map((dot) => dot.value), ...cells.map((cell) => cell.median)];
         const ramp = quantity.kind === 'f' ? 'sequential' : 'diverging';
-        const colorScale = values.length > 0 ? computeColorScale(values, ramp) : null;
+        const maxTrimmedCount = isHeatMap ? MAX_TRIMMED_CELL_COUNT : Infinity;
+        const colorScale =
+          values.length > 0 ? computeColorScale(values, ramp, maxTrimmedCount) : null;
         return { quantity, dots, cells, values, colorScale };
       },
       [snapshot, sessionBounds, area, quantity, isHeatMap],

@@ -33,6 +33,8 @@ export interface SessionView {
   showTimeRange: (centerMs: number, durationMs: number) => void;
   visibleComponents: Record<FieldComponent, boolean>;
   setComponentVisible: (component: FieldComponent, isVisible: boolean) => void;
+  isHeatMap: boolean;
+  setIsHeatMap: (isHeatMap: boolean) => void;
 }
 
 function findMostDeviantReading(readings: Reading[]): Reading {
@@ -47,6 +49,7 @@ export function useSessionView(snapshot: SessionSnapshot): SessionView {
   );
   const setSelectedReading = useSetAtom(selectedReadingAtom);
   const [visibleComponents, setVisibleComponents] = useState({ f: true, z: true, h: true });
+  const [isHeatMap, setIsHeatMap] = useState(false);
   const [zoomedRange, setZoomedRange] = useState<TimeRange | null>(null);
   const fullRange = useMemo(() => getFullTimeRange(snapshot), [snapshot]);
 
@@ -72,5 +75,7 @@ export function useSessionView(snapshot: SessionSnapshot): SessionView {
     visibleComponents,
     setComponentVisible: (component, isVisible) =>
       setVisibleComponents({ ...visibleComponents, [component]: isVisible }),
+    isHeatMap,
+    setIsHeatMap,
   };
 }

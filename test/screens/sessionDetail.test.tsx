@@ -4,6 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
 
+import { offsetCoordinates, SURVEY_ORIGIN } from '../../dev/simulation/survey';
 import { VALUE_AXIS_WIDTH } from '../../src/components/sessions/graph/AxisLabel';
 import { getChunkKey } from '../../src/services/sessions/sessionKeys';
 import type { MapMarker } from '../../src/types/map';
@@ -292,6 +293,44 @@ describe('the map', () => {
     expect(getMarkers(platform, 'dot')).toEqual([]);
   });
 
+  test('keeps the heat map after a visit to the graph', async () => {
+    await openSession();
+    await showPane('Map');
+    await pressControl('Heat map', 'checkbox');
+
+    await showPane('Graph');
+    await showPane('Map');
+
+    expect(screen.getByRole('checkbox', { name: 'Heat map' })).toBeChecked();
+  });
+
+  test('scales the heat map to an anomaly that covers only two cells', async () => {
+    const readings = createTestReadings(1000, (index) => ({
+      ...offsetCoordinates(SURVEY_ORIGIN, { northM: 4 * (index % 12), eastM: 0.6 * (index / 12) }),
+      f: index % 12 === 5 && index / 12 < 13 ? 52_750 : 52_000,
+    }));
+    await openSession({ readings });
+    await showPane('Map');
+
+    await pressControl('Heat map', 'checkbox');
+
+    expect(screen.getByRole('img', { name: /^Color scale.* to 52,800$/ })).toBeOnTheScreen();
+  });
+
+  test('returns to the whole track from an empty area', async () => {
+    const { platform } = await openSession();
+    await showPane('Map');
+    const initialBounds = platform.getMapProps().cameraBounds;
+    const emptyArea = createBoundsAround({ lat: 0, lon: 0 }, 50);
+    await act(async () => platform.getMapProps().onVisibleBoundsChange(emptyArea));
+
+    await pressControl('Show all readings');
+
+    // Only another bounds object moves the camera.
+    expect(platform.getMapProps().cameraBounds).not.toBe(initialBounds);
+    expect(platform.getMapProps().cameraBounds).toEqual(initialBounds);
+  });
+
   test('shows the median of a pressed cell', async () => {
     const { platform } = await openSession();
     await showPane('Map');
@@ -349,6 +388,15 @@ describe('the summary', () => {
     expect(screen.getByLabelText('Standard deviation: 191 nT')).toBeOnTheScreen();
     expect(screen.getByLabelText(/Distance walked: [56]\d m/)).toBeOnTheScreen();
     expect(screen.getByText('Good 100%')).toBeOnTheScreen();
+  });
+
+  test('shows a whole percentage without a decimal', async () => {
+    const readings = createTestReadings(100, (index) => ({ quality: index < 7 ? 'poor' : 'good' }));
+    await openSession({ readings });
+
+    await showPane('Summary');
+
+    expect(screen.getByText('Poor 7%')).toBeOnTheScreen();
   });
 
   test('jumps to the strongest anomaly on the graph', async () => {

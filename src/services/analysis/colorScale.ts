@@ -15,16 +15,25 @@ export interface ColorScale {
 }
 
 /** The lowest and highest value without the outliers, so that one spike cannot flatten a ramp. */
-function computeTrimmedRange(values: number[]): [number, number] {
+function computeTrimmedRange(values: number[], maxTrimmedCount: number): [number, number] {
   const sortedValues = new Float64Array(values).sort();
   const trimmedCount =
-    values.length < MIN_TRIMMED_VALUE_COUNT ? 0 : Math.ceil(values.length * TRIMMED_SHARE);
+    values.length < MIN_TRIMMED_VALUE_COUNT
+      ? 0
+      : Math.min(maxTrimmedCount, Math.ceil(values.length * TRIMMED_SHARE));
   return [sortedValues[trimmedCount], sortedValues[values.length - 1 - trimmedCount]];
 }
 
-/** `values` must not be empty. A diverging scale is centered on zero. */
-export function computeColorScale(values: number[], ramp: ColorRamp): ColorScale {
-  const [low, high] = computeTrimmedRange(values);
+/**
+ * `values` must not be empty. At most `maxTrimmedCount` of them lie beyond each end of the scale.
+ * A diverging scale is centered on zero.
+ */
+export function computeColorScale(
+  values: number[],
+  ramp: ColorRamp,
+  maxTrimmedCount = Infinity,
+): ColorScale {
+  const [low, high] = computeTrimmedRange(values, maxTrimmedCount);
   const getStepAbove = (value: number): number =>
     (Math.floor(value / RANGE_STEP_NT) + 1) * RANGE_STEP_NT;
   if (ramp === 'sequential') {

@@ -11,7 +11,10 @@ import type { ValueAxis } from '../../../utils/valueAxis';
 import { AXIS_FONT_SIZE } from './AxisLabel';
 import type { GraphSeries } from './graphSeries';
 
-/** What chart-kit leaves around its plot when it draws no axis labels. It has no setting for it. */
+/**
+ * In points: chart-kit's padding around a plot without axis labels. No prop sets it, and the cursor
+ * and the axes rely on it, so a screen test fails when an upgrade changes it.
+ */
 const CHART_PADDING = { top: 16, right: 18, bottom: 12, left: 10 };
 
 type ChartRow = {

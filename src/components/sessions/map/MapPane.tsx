@@ -9,6 +9,7 @@ import { getAreaToLoad, getSessionBounds } from '../../../services/analysis/mapG
 import type { Coordinates } from '../../../types/location';
 import type { MapBounds } from '../../../types/map';
 import { createBoundsAround } from '../../../utils/geo';
+import { MapButton } from '../../map/MapButton';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconCircle } from '../../ui/IconCircle';
@@ -54,16 +55,16 @@ function MapContent({
 }: MapPaneProps & { sessionBounds: MapBounds }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('session');
-  const { snapshot, analysis } = view;
-  const [isHeatMap, setIsHeatMap] = useState(false);
-  const [cameraBounds] = useState(() =>
+  const { snapshot, analysis, isHeatMap, setIsHeatMap } = view;
+  const [cameraBounds, setCameraBounds] = useState(() =>
     focus ? createBoundsAround(focus, FOCUS_RADIUS_M) : sessionBounds,
   );
   const [visibleBounds, setVisibleBounds] = useState(cameraBounds);
+  const area = getAreaToLoad(sessionBounds, visibleBounds);
   const layerTask = useMapLayer({
     snapshot,
     sessionBounds,
-    area: getAreaToLoad(sessionBounds, visibleBounds),
+    area,
     quantity: analysis.quantity,
     isHeatMap,
   });
@@ -85,6 +86,15 @@ function MapContent({
           cameraBounds={cameraBounds}
           onVisibleBoundsChange={setVisibleBounds}
         >
+          {area !== sessionBounds && (
+            <View style={tw`absolute bottom-16 right-2`}>
+              <MapButton
+                icon="scan-outline"
+                label={t('map.showAll')}
+                onPress={() => setCameraBounds({ ...sessionBounds })}
+              />
+            </View>
+          )}
           {isHeatMap && (
             <TaskProgress
               label={t('map.heatMapProgress')}

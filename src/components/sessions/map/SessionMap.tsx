@@ -76,7 +76,7 @@ export function SessionMap({ view, layer, ...mapProps }: SessionMapProps): React
         cells={createCells(layer)}
         onMarkerPress={selectMarker}
         onCellPress={setPressedId}
-        style={tw`min-h-52 grow border-b border-t border-border`}
+        style={tw`min-h-56 grow border-b border-t border-border`}
       />
       <View style={tw`gap-2.5 px-4 py-3`}>
         <View style={tw`min-h-12.5 justify-center`}>

@@ -20,8 +20,10 @@ export function StatisticsCard({ statistics }: { statistics: SessionStatistics }
   const { minF, maxF, standardDeviationF, distanceM, qualityShares } = statistics;
 
   const formatField = (value: number): string => t('valueWithUnit', { value: formatNumber(value) });
-  const formatPercent = (percent: number): string =>
-    formatNumber(percent, Number.isInteger(percent) ? 0 : 1);
+  const formatPercent = (share: number): string => {
+    const percent = Math.round(1000 * share) / 10;
+    return formatNumber(percent, Number.isInteger(percent) ? 0 : 1);
+  };
   const entries = [
     { label: t('summary.minF'), value: formatField(minF) },
     { label: t('summary.maxF'), value: formatField(maxF) },
@@ -56,7 +58,7 @@ export function StatisticsCard({ statistics }: { statistics: SessionStatistics }
             {...QUALITY_STYLES[quality]}
             label={t('summary.qualityShare', {
               quality: t(`common:quality.${quality}`),
-              percent: formatPercent(100 * qualityShares[quality]),
+              percent: formatPercent(qualityShares[quality]),
             })}
           />
         ))}
