@@ -1,6 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useMapTiles } from '../../hooks/useMapTiles';
 import { useServices } from '../../hooks/useServices';
@@ -15,6 +21,8 @@ import { ScaleBar } from './ScaleBar';
 const CAMERA_MARGIN_SCALE = 1.4;
 /** Keeps a single position from filling the map. */
 const MIN_CAMERA_RADIUS_M = 20;
+/** With larger text the notice about missing tiles would cover readings, so it precedes the map. */
+const MAX_FLOATING_NOTICE_FONT_SCALE = 1.3;
 
 interface FieldMapProps {
   /** What the map shows, for screen readers. */
@@ -55,6 +63,7 @@ export function FieldMap({
 }: FieldMapProps): ReactElement {
   const { tw, theme } = useTheme();
   const { t } = useTranslation('map');
+  const isNoticeFloating = useWindowDimensions().fontScale <= MAX_FLOATING_NOTICE_FONT_SCALE;
   const { MapView } = useServices().platform;
   const { tileStatus, markLoaded } = useMapTiles();
   const hasTiles = tileStatus !== 'unavailable';
@@ -86,31 +95,38 @@ export function FieldMap({
     },
   };
 
+  const notice = !isCompact && !hasTiles && (
+    <Badge tone="secondary" icon="cloud-offline-outline" label={t('tilesUnavailable')} />
+  );
+
   return (
-    <View style={[tw`overflow-hidden bg-surface`, style]}>
-      <View accessible role="img" aria-label={summary} style={tw`absolute inset-0`} />
-      <View pointerEvents={isCompact ? 'none' : 'auto'} style={tw`absolute inset-0`}>
-        {MapView && hasTiles ? (
-          <MapView {...mapProps} onLoad={markLoaded} />
-        ) : (
-          <GridMap {...mapProps} />
-        )}
-      </View>
-      {/* Until it has loaded, the native map is bright in every theme. */}
-      {tileStatus === 'loading' && (
-        <View style={tw`absolute inset-0 items-center justify-center bg-surface`}>
-          {!isCompact && (
-            <ActivityIndicator aria-label={t('loading')} color={theme.colors.primary} />
+    <>
+      {notice && !isNoticeFloating && <View style={tw`items-start px-4 py-2`}>{notice}</View>}
+      <View style={[tw`overflow-hidden bg-surface`, style]}>
+        <View accessible role="img" aria-label={summary} style={tw`absolute inset-0`} />
+        <View pointerEvents={isCompact ? 'none' : 'auto'} style={tw`absolute inset-0`}>
+          {MapView && hasTiles ? (
+            <MapView {...mapProps} onLoad={markLoaded} />
+          ) : (
+            <GridMap {...mapProps} />
           )}
         </View>
-      )}
-      {!isCompact && !hasTiles && (
-        <View pointerEvents="none" style={tw`absolute left-2.5 right-15 top-2.5 items-start`}>
-          <Badge tone="secondary" icon="cloud-offline-outline" label={t('tilesUnavailable')} />
-        </View>
-      )}
-      {!isCompact && visibleBounds && <ScaleBar visibleBounds={visibleBounds} />}
-      {children}
-    </View>
+        {/* Until it has loaded, the native map is bright in every theme. */}
+        {tileStatus === 'loading' && (
+          <View style={tw`absolute inset-0 items-center justify-center bg-surface`}>
+            {!isCompact && (
+              <ActivityIndicator aria-label={t('loading')} color={theme.colors.primary} />
+            )}
+          </View>
+        )}
+        {notice && isNoticeFloating && (
+          <View pointerEvents="none" style={tw`absolute left-2.5 right-15 top-2.5 items-start`}>
+            {notice}
+          </View>
+        )}
+        {!isCompact && visibleBounds && <ScaleBar visibleBounds={visibleBounds} />}
+        {children}
+      </View>
+    </>
   );
 }
