@@ -10,6 +10,13 @@ import {
 } from './sessionKeys';
 import { convertToSession, sessionRecordSchema, type SessionRecord } from './sessionRecord';
 
+/**
+ * iOS stores a value of up to 1,024 characters in a manifest, and a longer one in its own file. When
+ * a value shrinks to that limit, the file is deleted before the manifest is written, so a process
+ * that dies in between loses the value. A session record shrinks at every flush.
+ */
+const MIN_RECORD_LENGTH = 1025;
+
 export interface SessionDamage {
   /** Sessions that cannot be listed, because their record is unreadable. */
   unreadableSessionCount: number;
@@ -118,7 +125,7 @@ export function createSessionIndex({ store, records }: CoreDependencies): Sessio
     },
 
     async writeRecord(record) {
-      await records.writeRecord(getSessionKey(record.id), record);
+      await records.writeRecord(getSessionKey(record.id), record, { minLength: MIN_RECORD_LENGTH });
       return publishRecord(record);
     },
 

@@ -8,7 +8,7 @@ export function getSessionKey(sessionId: string): string {
   return SESSION_KEY_PREFIX + sessionId;
 }
 
-export function getContentKeyPrefix(sessionId: string): string {
+function getContentKeyPrefix(sessionId: string): string {
   return `${CONTENT_KEY_PREFIX}${sessionId}/`;
 }
 

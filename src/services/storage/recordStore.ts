@@ -17,7 +17,8 @@ export interface RecordStore {
   unreadableKeysAtom: Atom<string[]>;
   /** Never rejects: a store error, invalid JSON and an unknown version are all `unreadable`. */
   readRecord<Value>(key: string, schema: z.ZodType<Value>): Promise<RecordResult<Value>>;
-  writeRecord(key: string, value: unknown): Promise<void>;
+  /** Pads the JSON with trailing spaces to `minLength` characters. */
+  writeRecord(key: string, value: unknown, options?: { minLength: number }): Promise<void>;
   removeRecords(keys: readonly string[]): Promise<void>;
   listKeys(prefix: string): Promise<string[]>;
 }
@@ -54,8 +55,9 @@ export function createRecordStore(keyValueStore: KeyValueStore, store: AtomStore
       }
     },
 
-    async writeRecord(key, value) {
-      await keyValueStore.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data: value }));
+    async writeRecord(key, value, { minLength } = { minLength: 0 }) {
+      const text = JSON.stringify({ version: FORMAT_VERSION, data: value });
+      await keyValueStore.setItem(key, text.padEnd(minLength));
       clearUnreadable(key);
     },
 

@@ -147,6 +147,17 @@ describe.each(FAULT_KINDS)('with %s at each write', (faultKind) => {
   });
 });
 
+test('a session record never has a length that iOS stores in its manifest', async () => {
+  const services = launchServices();
+  const setItem = jest.spyOn(services.platform.keyValueStore, 'setItem');
+
+  await recordSession(services);
+
+  const recordWrites = setItem.mock.calls.filter(([key]) => key === 'session/walk');
+  expect(Math.min(...recordWrites.map(([, value]) => value.length))).toBeGreaterThan(1024);
+  expect(recordWrites).not.toHaveLength(0);
+});
+
 describe('in a full store', () => {
   async function fillStoreDuringRecording() {
     const services = launchServices();
