@@ -39,11 +39,11 @@ export interface ChunkStore {
   flushPendingRows(record: SessionRecord): Promise<SessionRecord>;
 }
 
-function countChunks(readingCount: number): number {
+export function countChunks(readingCount: number): number {
   return Math.ceil(readingCount / READINGS_PER_CHUNK);
 }
 
-function countReadingsInChunk(readingCount: number, chunkIndex: number): number {
+export function countReadingsInChunk(readingCount: number, chunkIndex: number): number {
   return clamp(readingCount - chunkIndex * READINGS_PER_CHUNK, 0, READINGS_PER_CHUNK);
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { MapBounds } from '../../types/map';
 import type { Reading } from '../../types/session';
+import { findExtremes } from '../../utils/findExtremes';
 import { computeBounds } from '../../utils/geo';
 import { hasPosition } from '../../utils/hasPosition';
 import { isGap } from './isGap';
@@ -60,13 +61,10 @@ export function decodeSummary({ representativeRows, ...fields }: StoredSummary):
   };
 }
 
-/** Returns the readings with the minimum and the maximum of `field`, or none for an empty list. */
-function findExtremes(readings: Reading[], field: 'timeMs' | 'f' | 'z' | 'h'): Reading[] {
+function listExtremeReadings(readings: Reading[], field: 'f' | 'z' | 'h'): Reading[] {
   if (readings.length === 0) return [];
-  return [
-    readings.reduce((min, reading) => (reading[field] < min[field] ? reading : min)),
-    readings.reduce((max, reading) => (reading[field] > max[field] ? reading : max)),
-  ];
+  const { min, max } = findExtremes(readings, (reading) => reading[field]);
+  return [min, max];
 }
 
 function findLongestGaps(readings: Reading[], intervalSec: number): [Reading, Reading][] {
@@ -86,23 +84,23 @@ export function summarizeChunk(
   intervalSec: number,
 ): ChunkSummary {
   const positionedReadings = readings.filter(hasPosition);
-  const [earliestReading, latestReading] = findExtremes(readings, 'timeMs');
+  const timeExtremes = findExtremes(readings, ({ timeMs }) => timeMs);
   const gaps = findLongestGaps(readings, intervalSec);
   const representatives = new Set([
     readings[0],
     readings[readings.length - 1],
-    ...findExtremes(readings, 'f'),
-    ...findExtremes(readings, 'z'),
-    ...findExtremes(readings, 'h'),
-    ...findExtremes(positionedReadings, 'f'),
+    ...listExtremeReadings(readings, 'f'),
+    ...listExtremeReadings(readings, 'z'),
+    ...listExtremeReadings(readings, 'h'),
+    ...listExtremeReadings(positionedReadings, 'f'),
     ...gaps.flat(),
   ]);
   return {
     chunkIndex,
     firstSequence: readings[0].sequence,
     readingCount: readings.length,
-    minTimeMs: earliestReading.timeMs,
-    maxTimeMs: latestReading.timeMs,
+    minTimeMs: timeExtremes.min.timeMs,
+    maxTimeMs: timeExtremes.max.timeMs,
     bounds: computeBounds(positionedReadings),
     representativeReadings: [...representatives].sort((a, b) => a.sequence - b.sequence),
     gapEndSequences: gaps.map(([, end]) => end.sequence).sort((a, b) => a - b),

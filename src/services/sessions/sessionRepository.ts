@@ -5,7 +5,12 @@ import type { NewReading, Reading, Session, ShareProgress, Waypoint } from '../.
 import { createSerialQueue } from '../../utils/createSerialQueue';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import type { CoreDependencies } from '../coreDependencies';
-import { createChunkStore, READINGS_PER_CHUNK } from './chunkStore';
+import {
+  countChunks,
+  countReadingsInChunk,
+  createChunkStore,
+  READINGS_PER_CHUNK,
+} from './chunkStore';
 import type { ChunkSummary } from './chunkSummary';
 import { encodeReading } from './readingRow';
 import { createSessionIndex, type SessionDamage } from './sessionIndex';
@@ -72,14 +77,14 @@ export interface SessionRepository {
   /** Null when the chunk is unreadable. */
   readChunk(sessionId: string, chunkIndex: number): Promise<Reading[] | null>;
   /**
-   * Calls `onChunk` for each chunk from `fromSequence` on, and yields to the UI between chunks.
+   * Calls `onChunk` for each readable chunk, and yields to the UI between chunks.
    * Omits readings appended after the call. Stops early on abort. Rejects when the session is
    * deleted meanwhile.
    */
   streamReadings(
     sessionId: string,
     onChunk: (readings: Reading[]) => void | Promise<void>,
-    options?: { signal?: AbortSignal; fromSequence?: number },
+    options?: { signal?: AbortSignal },
   ): Promise<{ unreadableReadingCount: number }>;
   /** Oldest first. */
   listWaypoints(sessionId: string): Promise<Waypoint[]>;
@@ -201,22 +206,19 @@ export function createSessionRepository(dependencies: CoreDependencies): Session
     readChunk: async (sessionId, chunkIndex) =>
       chunks.readChunk(await index.readRecord(sessionId), chunkIndex),
 
-    async streamReadings(sessionId, onChunk, { signal, fromSequence = 0 } = {}) {
+    async streamReadings(sessionId, onChunk, { signal } = {}) {
       const record = await index.readRecord(sessionId);
+      const { readingCount } = record;
       let unreadableReadingCount = 0;
-      let sequence = fromSequence;
-      while (sequence < record.readingCount && !signal?.aborted) {
-        const chunkIndex = Math.floor(sequence / READINGS_PER_CHUNK);
-        const endSequence = Math.min(record.readingCount, (chunkIndex + 1) * READINGS_PER_CHUNK);
+      for (let chunkIndex = 0; chunkIndex < countChunks(readingCount); chunkIndex++) {
+        if (chunkIndex > 0) await yieldToEventLoop();
+        if (signal?.aborted) break;
         const readings = await chunks.readChunk(record, chunkIndex);
         if (signal?.aborted) break;
         await requireSession(sessionId);
 
-        if (readings) await onChunk(readings.slice(sequence % READINGS_PER_CHUNK));
-        else unreadableReadingCount += endSequence - sequence;
-
-        sequence = endSequence;
-        if (sequence < record.readingCount) await yieldToEventLoop();
+        if (readings) await onChunk(readings);
+        else unreadableReadingCount += countReadingsInChunk(readingCount, chunkIndex);
       }
       return { unreadableReadingCount };
     },
