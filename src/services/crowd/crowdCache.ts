@@ -9,7 +9,7 @@ import type { RecordStore } from '../storage/recordStore';
 export const CROWD_CACHE_KEY = 'crowd-cache';
 export const MAX_CACHED_AREA_COUNT = 40;
 /** At about 100 bytes a point, the record stays far below Android's 2 MB limit. */
-export const MAX_CACHED_POINT_COUNT = 4000;
+const MAX_CACHED_POINT_COUNT = 4000;
 
 const areaSchema = z.object({
   bounds: z.object({

@@ -31,6 +31,19 @@ test('returns the points inside the area', async () => {
   expect(result).toEqual({ status: 'fresh', points: [POINT] });
 });
 
+test('the request does not reveal the exact center of the area', async () => {
+  const { platform, fetchArea } = launch();
+
+  await fetchArea({ minLat: 39.95203, minLon: -105.35271, maxLat: 40.07797, maxLon: -105.18829 });
+
+  expect(platform.backendServer.requests[0].params).toEqual({
+    minLat: 39.95,
+    minLon: -105.35,
+    maxLat: 40.08,
+    maxLon: -105.19,
+  });
+});
+
 test.each([503, 400])('status %i returns the cached points as unavailable', async (statusCode) => {
   const { platform, fetchArea } = launch();
   await fetchArea(BOULDER_BOUNDS);
