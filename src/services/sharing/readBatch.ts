@@ -1,11 +1,11 @@
 import type { SharedReading } from '@isogon/contract';
 
 import type { Reading, Session } from '../../types/session';
-import type { SessionRepository } from '../sessions/sessionRepository';
-import { READINGS_PER_CHUNK } from '../sessions/chunkStore';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
+import { READINGS_PER_CHUNK } from '../sessions/chunkStore';
+import type { SessionRepository } from '../sessions/sessionRepository';
 
-export const MAX_BATCH_READING_COUNT = 2000;
+const MAX_BATCH_READING_COUNT = 2000;
 
 export interface Batch {
   readings: SharedReading[];
@@ -16,7 +16,7 @@ export interface Batch {
 }
 
 /** Lists each field, so that nothing added to `Reading` can leave the phone unnoticed. */
-function toSharedReading(sessionId: string, reading: Reading): SharedReading {
+function convertToSharedReading(sessionId: string, reading: Reading): SharedReading {
   const { sequence, timeMs, lat, lon, altM, horizAccM, z, h, f, modelF, diffPct, quality } =
     reading;
   return {
@@ -51,7 +51,7 @@ export async function readBatch(sessions: SessionRepository, session: Session): 
     if (index > firstChunkIndex) await yieldToEventLoop();
     for (const reading of (await sessions.readChunk(session.id, index)) ?? []) {
       if (reading.sequence >= startSequence && reading.sequence < endSequence) {
-        readings.push(toSharedReading(session.id, reading));
+        readings.push(convertToSharedReading(session.id, reading));
       }
     }
   }

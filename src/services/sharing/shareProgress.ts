@@ -19,6 +19,11 @@ export function isPending({ state }: ShareProgress): boolean {
   return state === 'queued' || state === 'failed';
 }
 
+/** True when another attempt follows without an action of the user. */
+export function isAwaitingAttempt({ state, hasFailedOffline }: ShareProgress): boolean {
+  return state === 'queued' || hasFailedOffline;
+}
+
 /** True when the server refused the readings, and false when the retries ran out. */
 export function isRejected({ state, failedAttemptCount }: ShareProgress): boolean {
   return state === 'failed' && failedAttemptCount <= RETRY_DELAYS_MS.length;
@@ -40,14 +45,18 @@ export function getAttemptDelayMs({ nextAttemptAt }: ShareProgress, timeMs: numb
   return delayMs > MAX_RETRY_DELAY_MS ? 0 : Math.max(0, delayMs);
 }
 
-/** Covers the whole session. It starts over to fill a hole, since the server ignores duplicates. */
+/** Covers the whole session. After omitted readings it restarts, since the server ignores duplicates. */
 export function queueManualUpload({ share, readingCount }: Session): ProgressChanges {
   const sentReadingCount = getSentReadingCount(share);
   if (sentReadingCount === readingCount) return null;
-  const hasHole = sentReadingCount < share.nextSequence;
+  const hasOmittedReadings = sentReadingCount < share.nextSequence;
   return {
     ...NO_FAILURE,
-    ...(hasHole && { nextSequence: 0, skippedReadingCount: 0, unreadableReadingCount: 0 }),
+    ...(hasOmittedReadings && {
+      nextSequence: 0,
+      skippedReadingCount: 0,
+      unreadableReadingCount: 0,
+    }),
     state: 'queued',
     isAutomatic: false,
   };
@@ -110,7 +119,7 @@ export function scheduleRetry(
   timeMs: number,
   hasFailedOffline: boolean,
 ): ProgressChanges {
-  // An attempt ahead of the schedule is free, so that a flaky network cannot use up the retries.
+  // An attempt ahead of the schedule is not counted, so reconnections cannot exhaust the retries.
   if (getAttemptDelayMs(share, timeMs) > 0) return { hasFailedOffline };
 
   const delayMs = RETRY_DELAYS_MS.at(share.failedAttemptCount);
@@ -122,7 +131,7 @@ export function scheduleRetry(
   };
 }
 
-/** Gives one more attempt to an upload whose retries ran out for lack of a network. */
+/** Restores the retries that were spent without a network. A new connection may not route at once. */
 export function resumeOfflineUpload({ share }: Session): ProgressChanges {
-  return share.state === 'failed' && share.hasFailedOffline ? { state: 'queued' } : null;
+  return share.hasFailedOffline ? { ...NO_FAILURE, state: 'queued' } : null;
 }

@@ -2,6 +2,7 @@ import type { Session } from '../../types/session';
 import { createProgressUpdater } from './progressUpdater';
 import {
   cancelUpload,
+  isAwaitingAttempt,
   isPending,
   queueAutomaticUpload,
   queueManualUpload,
@@ -82,7 +83,7 @@ export function createSharingService(dependencies: SharingDependencies): Sharing
       // The cursors move before the setting, so no failure in between exposes earlier readings.
       for (const { id } of (await sessions.listSessions()).filter(canGrow)) {
         await updateProgress(id, (session) =>
-          session.share.state === 'queued' ? null : skipUnsentReadings(session),
+          isAwaitingAttempt(session.share) ? null : skipUnsentReadings(session),
         );
       }
       await settings.updateSettings({ autoShare: true, hasSharingConsent: true });

@@ -16,7 +16,7 @@ import type { SharingDependencies } from './sharingDependencies';
 const STORAGE_RETRY_DELAY_MS = RETRY_DELAYS_MS[0];
 
 export interface UploadScheduler {
-  /** The session that is being sent now. */
+  /** The session that is being sent now. Null for an attempt without a network. */
   uploadingSessionIdAtom: Atom<string | null>;
   /** True when the last pass over the queue could not read or save its progress. */
   hasStorageErrorAtom: Atom<boolean>;
@@ -45,11 +45,8 @@ export function createUploadScheduler(
   let isConnected: boolean | undefined;
   let isStarted = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  const uploadSession = createSessionUploader(
-    dependencies,
-    updateProgress,
-    () => isConnected === false,
-  );
+  const isOffline = (): boolean => isConnected === false;
+  const uploadSession = createSessionUploader(dependencies, updateProgress, isOffline);
 
   const getDelayMs = (share: ShareProgress): number =>
     getAttemptDelayMs(share, platform.clock.getTimeMs());
@@ -80,19 +77,23 @@ export function createUploadScheduler(
     signal?: AbortSignal,
   ): Promise<void> {
     await settings.loadSettings();
-    for (const { id, share } of await sessions.listSessions()) {
-      if (isConnected && share.hasFailedOffline) await updateProgress(id, resumeOfflineUpload);
-    }
+    // One session's storage error must not block the others.
     let hasStorageError = false;
+    const recordStorageError = (): void => void (hasStorageError = true);
+
+    for (const { id, share } of await sessions.listSessions()) {
+      if (isConnected && share.hasFailedOffline) {
+        await updateProgress(id, resumeOfflineUpload).catch(recordStorageError);
+      }
+    }
     for (const { id } of getQueuedSessions().filter(({ share }) => isSelected(share))) {
-      store.set(uploadingSessionIdAtom, id);
-      // One session's storage error must not hold up the others.
-      await uploadSession(id, signal).catch(() => (hasStorageError = true));
+      store.set(uploadingSessionIdAtom, isOffline() ? null : id);
+      await uploadSession(id, signal).catch(recordStorageError);
     }
     store.set(hasStorageErrorAtom, hasStorageError);
   }
 
-  /** Runs take turns, so the foreground and the background task never send the same batch. */
+  /** Runs are serialized, so the foreground and the background task never send the same batch. */
   function run(isSelected: (share: ShareProgress) => boolean, signal?: AbortSignal): Promise<void> {
     return enqueueRun(async () => {
       await uploadSessions(isSelected, signal).catch(reportStorageError);
@@ -106,11 +107,9 @@ export function createUploadScheduler(
   }
 
   function handleConnectivity(isNowConnected: boolean): void {
-    const wasConnected = isConnected;
+    const wasOffline = isOffline();
     isConnected = isNowConnected;
-    if (!isNowConnected || wasConnected) return;
-    // At launch, only the stored progress tells whether the network was gone before.
-    void run((share) => wasConnected === false || share.hasFailedOffline || isDue(share));
+    if (isNowConnected) void run((share) => wasOffline || isDue(share));
   }
 
   return {

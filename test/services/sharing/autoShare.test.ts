@@ -171,6 +171,19 @@ test('turning it off keeps an upload that the user queued', async () => {
   expect((await app.getShare()).state).toBe('queued');
 });
 
+test('turning it on keeps an upload of the user that is waiting for a network', async () => {
+  const app = await launchWithSession({ source: 'background' });
+  app.platform.connectivity.setConnected(false);
+  await app.shareAndSettle();
+  await jest.advanceTimersByTimeAsync(40 * MINUTE_MS);
+
+  await app.sharing.enableAutoShare();
+  app.platform.connectivity.setConnected(true);
+  await settleUploads();
+
+  expect(app.getStoredSequences()).toEqual([0, 1, 2]);
+});
+
 test('a cancellation that the process did not finish is completed at the next launch', async () => {
   const app = await launchWithAutoShare();
   app.platform.connectivity.setConnected(false);

@@ -194,6 +194,31 @@ describe('retries', () => {
     expect((await app.getShare()).state).toBe('uploaded');
   });
 
+  test('acceptance check 8: an attempt that fails as the network returns is repeated after a minute', async () => {
+    const app = await launchWithSession();
+    app.platform.connectivity.setConnected(false);
+    await app.shareAndSettle();
+    await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+    app.server.behavior = 503;
+    app.platform.connectivity.setConnected(true);
+    await settleUploads();
+    app.server.behavior = 200;
+
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect((await app.getShare()).state).toBe('uploaded');
+  });
+
+  test('acceptance check 8: an attempt without a network is not reported as uploading', async () => {
+    const app = await launchWithSession();
+    app.platform.connectivity.setConnected(false);
+    jest.spyOn(app.platform.backend, 'shareReadings').mockReturnValue(new Promise(() => {}));
+
+    await app.shareAndSettle();
+
+    expect(app.store.get(app.sharing.uploadingSessionIdAtom)).toBeNull();
+  });
+
   test('setting the clock back does not postpone a retry', async () => {
     const app = await launchWithSession();
     app.server.behavior = 503;
