@@ -9,6 +9,10 @@ export interface ShareProgress {
   state: ShareState;
   /** Readings with a lower sequence number need no further upload. */
   nextSequence: number;
+  /** The upload stops before this sequence number. Null stands for the session's reading count. */
+  endSequence: number | null;
+  /** The reading count when auto-share was last turned on. It sends no earlier reading. */
+  autoShareStartSequence: number;
   /** Readings below `nextSequence` that were withheld: cancelled, or older than auto-share. */
   skippedReadingCount: number;
   /** Readings below `nextSequence` that were left out because their chunk is unreadable. */

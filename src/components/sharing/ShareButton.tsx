@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSaveFailedToast } from '../../hooks/useSaveFailedToast';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
-import { getSentReadingCount } from '../../services/sharing/shareProgress';
+import { getEndSequence, getSentReadingCount } from '../../services/sharing/shareProgress';
 import type { Session } from '../../types/session';
 import { Button } from '../ui/Button';
 import { ConsentDialog } from './ConsentDialog';
@@ -18,7 +18,10 @@ export function ShareButton({ session }: { session: Session }): ReactElement {
 
   const { share, readingCount } = session;
   const isEverythingSent = getSentReadingCount(share) === readingCount;
-  const isEverythingQueued = share.state === 'queued' && share.skippedReadingCount === 0;
+  const isEverythingQueued =
+    share.state === 'queued' &&
+    share.skippedReadingCount === 0 &&
+    getEndSequence(session) === readingCount;
 
   async function shareAfterConsent(): Promise<void> {
     setIsAskingConsent(false);

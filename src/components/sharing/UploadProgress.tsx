@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
+import { getEndSequence } from '../../services/sharing/shareProgress';
 import type { Session } from '../../types/session';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -19,7 +20,7 @@ export function UploadProgress({ session, onCancel }: UploadProgressProps): Reac
   const { t } = useTranslation('sharing');
   const { nextSequence, skippedReadingCount } = session.share;
   const sentCount = nextSequence - skippedReadingCount;
-  const totalCount = session.readingCount - skippedReadingCount;
+  const totalCount = getEndSequence(session) - skippedReadingCount;
   return (
     <View style={tw`flex-row items-center gap-2.5 rounded-xl bg-primaryTint py-3 pl-3 pr-1`}>
       <Icon name="cloud-upload" />

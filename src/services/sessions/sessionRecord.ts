@@ -16,6 +16,8 @@ export const sessionRecordSchema = z
     share: z.object({
       state: z.enum(['local', 'queued', 'uploaded', 'failed']),
       nextSequence: z.int().nonnegative(),
+      endSequence: z.int().nonnegative().nullable().default(null),
+      autoShareStartSequence: z.int().nonnegative().default(0),
       skippedReadingCount: z.int().nonnegative(),
       unreadableReadingCount: z.int().nonnegative(),
       failedAttemptCount: z.int().nonnegative(),
@@ -46,6 +48,8 @@ export function createSessionRecord(newSession: NewSession): SessionRecord {
     share: {
       state: 'local',
       nextSequence: 0,
+      endSequence: null,
+      autoShareStartSequence: 0,
       skippedReadingCount: 0,
       unreadableReadingCount: 0,
       failedAttemptCount: 0,

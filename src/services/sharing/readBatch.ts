@@ -4,6 +4,7 @@ import type { Reading, Session } from '../../types/session';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { READINGS_PER_CHUNK } from '../sessions/chunkStore';
 import type { SessionRepository } from '../sessions/sessionRepository';
+import { getEndSequence } from './shareProgress';
 
 const MAX_BATCH_READING_COUNT = 2000;
 
@@ -12,7 +13,6 @@ export interface Batch {
   /** The cursor after this batch. */
   endSequence: number;
   unreadableReadingCount: number;
-  isLast: boolean;
 }
 
 /** Lists each field, so that nothing added to `Reading` can leave the phone unnoticed. */
@@ -43,7 +43,7 @@ function convertToSharedReading(sessionId: string, reading: Reading): SharedRead
 /** Reads the readings after the session's cursor, loading only the chunks that hold them. */
 export async function readBatch(sessions: SessionRepository, session: Session): Promise<Batch> {
   const startSequence = session.share.nextSequence;
-  const endSequence = Math.min(session.readingCount, startSequence + MAX_BATCH_READING_COUNT);
+  const endSequence = Math.min(getEndSequence(session), startSequence + MAX_BATCH_READING_COUNT);
   const firstChunkIndex = Math.floor(startSequence / READINGS_PER_CHUNK);
   const readings: SharedReading[] = [];
 
@@ -60,6 +60,5 @@ export async function readBatch(sessions: SessionRepository, session: Session): 
     readings,
     endSequence,
     unreadableReadingCount: endSequence - startSequence - readings.length,
-    isLast: endSequence === session.readingCount,
   };
 }

@@ -15,12 +15,16 @@ export function getSentReadingCount(share: ShareProgress): number {
   return share.nextSequence - share.skippedReadingCount - share.unreadableReadingCount;
 }
 
+export function getEndSequence({ share, readingCount }: Session): number {
+  return share.endSequence ?? readingCount;
+}
+
 export function isPending({ state }: ShareProgress): boolean {
   return state === 'queued' || state === 'failed';
 }
 
 /** True when another attempt follows without an action of the user. */
-export function isAwaitingAttempt({ state, hasFailedOffline }: ShareProgress): boolean {
+function isAwaitingAttempt({ state, hasFailedOffline }: ShareProgress): boolean {
   return state === 'queued' || hasFailedOffline;
 }
 
@@ -45,7 +49,10 @@ export function getAttemptDelayMs({ nextAttemptAt }: ShareProgress, timeMs: numb
   return delayMs > MAX_RETRY_DELAY_MS ? 0 : Math.max(0, delayMs);
 }
 
-/** Covers the whole session. After omitted readings it restarts, since the server ignores duplicates. */
+/**
+ * Covers the readings stored now; later ones need another consent. After omitted readings it
+ * restarts from the first, since the server ignores duplicates.
+ */
 export function queueManualUpload({ share, readingCount }: Session): ProgressChanges {
   const sentReadingCount = getSentReadingCount(share);
   if (sentReadingCount === readingCount) return null;
@@ -58,16 +65,37 @@ export function queueManualUpload({ share, readingCount }: Session): ProgressCha
       unreadableReadingCount: 0,
     }),
     state: 'queued',
+    endSequence: readingCount,
     isAutomatic: false,
   };
 }
 
-/** Covers the readings from the cursor on. It keeps the retry schedule of a queued upload. */
-export function queueAutomaticUpload({ share, readingCount }: Session): ProgressChanges {
-  if (share.state === 'queued' || isRejected(share) || share.nextSequence >= readingCount) {
-    return null;
+/** Moves the cursor to `sequence`, and counts the readings before it as withheld. */
+function skipToSequence(share: ShareProgress, sequence: number): ProgressChanges {
+  return {
+    nextSequence: sequence,
+    skippedReadingCount: share.skippedReadingCount + sequence - share.nextSequence,
+  };
+}
+
+export function markAutoShareStart({ share, readingCount }: Session): ProgressChanges {
+  return share.autoShareStartSequence < readingCount
+    ? { autoShareStartSequence: readingCount }
+    : null;
+}
+
+/** Covers the readings since auto-share was turned on. A waiting upload keeps its retry schedule. */
+export function queueAutomaticUpload(session: Session): ProgressChanges {
+  const { share, readingCount } = session;
+  const startSequence = Math.max(share.nextSequence, share.autoShareStartSequence);
+  if (isRejected(share) || startSequence >= readingCount) return null;
+
+  const changes = { state: 'queued', endSequence: readingCount } as const;
+  if (isAwaitingAttempt(share)) {
+    // Extending a manual upload that ends earlier would send the readings in between.
+    return getEndSequence(session) < startSequence ? null : changes;
   }
-  return { ...NO_FAILURE, state: 'queued', isAutomatic: true };
+  return { ...NO_FAILURE, ...skipToSequence(share, startSequence), ...changes, isAutomatic: true };
 }
 
 export function retryUpload(session: Session): ProgressChanges {
@@ -77,36 +105,25 @@ export function retryUpload(session: Session): ProgressChanges {
     : queueManualUpload(session);
 }
 
-/** Moves the cursor to the end, so that auto-share sends only readings recorded after now. */
-export function skipUnsentReadings({ share, readingCount }: Session): ProgressChanges {
-  if (share.nextSequence >= readingCount) return null;
-  return {
-    nextSequence: readingCount,
-    skippedReadingCount: share.skippedReadingCount + readingCount - share.nextSequence,
-  };
-}
-
+/** Skips the unsent readings, so that a later automatic upload does not send them. */
 export function cancelUpload(session: Session): ProgressChanges {
   if (!isPending(session.share)) return null;
   return {
     ...NO_FAILURE,
-    ...skipUnsentReadings(session),
+    ...skipToSequence(session.share, session.readingCount),
     state: getSentReadingCount(session.share) > 0 ? 'uploaded' : 'local',
   };
 }
 
 export function completeBatch(
-  { share, readingCount, endedAt }: Session,
-  batch: { endSequence: number; unreadableReadingCount: number; isLast: boolean },
+  session: Session,
+  batch: { endSequence: number; unreadableReadingCount: number },
 ): ProgressChanges {
-  // Readings that arrived during the last request go too, except while the recording continues:
-  // that upload would never end.
-  const isComplete = batch.endSequence >= readingCount || (batch.isLast && endedAt === null);
   return {
     ...NO_FAILURE,
-    state: isComplete ? 'uploaded' : 'queued',
+    state: batch.endSequence >= getEndSequence(session) ? 'uploaded' : 'queued',
     nextSequence: batch.endSequence,
-    unreadableReadingCount: share.unreadableReadingCount + batch.unreadableReadingCount,
+    unreadableReadingCount: session.share.unreadableReadingCount + batch.unreadableReadingCount,
   };
 }
 

@@ -2,19 +2,18 @@ import type { Session } from '../../types/session';
 import { createProgressUpdater } from './progressUpdater';
 import {
   cancelUpload,
-  isAwaitingAttempt,
   isPending,
+  markAutoShareStart,
   queueAutomaticUpload,
   queueManualUpload,
   retryUpload,
-  skipUnsentReadings,
 } from './shareProgress';
 import type { SharingDependencies } from './sharingDependencies';
 import { createUploadScheduler, type UploadScheduler } from './uploadScheduler';
 
 /** Unless noted, a method resolves once its change is stored, and rejects when that fails. */
 export interface SharingService extends Omit<UploadScheduler, 'requestRun' | 'reportStorageError'> {
-  /** Queues every reading of the session. Rejects without the sharing consent. */
+  /** Queues every reading that the session has now. Rejects without the sharing consent. */
   shareSession(sessionId: string): Promise<void>;
   /** Attempts a queued or failed upload now, with a new set of retries. */
   retryShare(sessionId: string): Promise<void>;
@@ -80,11 +79,9 @@ export function createSharingService(dependencies: SharingDependencies): Sharing
     async enableAutoShare() {
       if ((await settings.loadSettings()).autoShare) return;
       await cancelAutomaticUploads();
-      // The cursors move before the setting, so no failure in between exposes earlier readings.
+      // The boundaries are stored before the setting, so no failure in between exposes earlier readings.
       for (const { id } of (await sessions.listSessions()).filter(canGrow)) {
-        await updateProgress(id, (session) =>
-          isAwaitingAttempt(session.share) ? null : skipUnsentReadings(session),
-        );
+        await updateProgress(id, markAutoShareStart);
       }
       await settings.updateSettings({ autoShare: true, hasSharingConsent: true });
     },

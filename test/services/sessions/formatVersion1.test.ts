@@ -50,6 +50,8 @@ test('a session record of format version 1 opens', async () => {
       share: {
         state: 'queued',
         nextSequence: 1000,
+        endSequence: null,
+        autoShareStartSequence: 0,
         skippedReadingCount: 10,
         unreadableReadingCount: 0,
         hasFailedOffline: true,

@@ -184,6 +184,21 @@ test('turning it on keeps an upload of the user that is waiting for a network', 
   expect(app.getStoredSequences()).toEqual([0, 1, 2]);
 });
 
+test('readings between a waiting Share and turning it on are not sent', async () => {
+  const app = await launchWithSession({ source: 'background' });
+  app.platform.connectivity.setConnected(false);
+  await app.shareAndSettle();
+  await growSession(app, 2);
+  await app.sharing.enableAutoShare();
+  await growSession(app, 1);
+
+  app.platform.connectivity.setConnected(true);
+  await settleUploads();
+  await growSession(app, 1);
+
+  expect(app.getStoredSequences()).toEqual([0, 1, 2, 5, 6]);
+});
+
 test('a cancellation that the process did not finish is completed at the next launch', async () => {
   const app = await launchWithAutoShare();
   app.platform.connectivity.setConnected(false);

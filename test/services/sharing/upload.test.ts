@@ -85,6 +85,18 @@ describe('requests', () => {
     ]);
   });
 
+  test('readings recorded after Share are not sent with the queued upload', async () => {
+    const app = await launchWithSession({ source: 'background' });
+    app.platform.connectivity.setConnected(false);
+    await app.shareAndSettle();
+    await app.appendReadings(2);
+
+    app.platform.connectivity.setConnected(true);
+    await settleUploads();
+
+    expect(app.getStoredSequences()).toEqual([0, 1, 2]);
+  });
+
   test('the upload of a session that is still recording ends', async () => {
     const app = await launchWithSession({ isOpen: true });
     app.server.latencyMs = 1000;
