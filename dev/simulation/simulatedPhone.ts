@@ -24,9 +24,12 @@ export function createSimulatedPhone(initialScenario: Scenario): SimulatedPhone 
   const scenario = { ...initialScenario };
   const clock = new SimulatedClock(scenario.time ? Date.parse(scenario.time) : Date.now());
   const connectivityEmitter = createEmitter<boolean>();
+  const lifecycleEmitter = createEmitter<boolean>();
   const memoryStore = new SimulatedKeyValueStore();
   // The browser's storage holds only about 5 MB, which demo data can exceed.
   const usesBrowserStorage = scenario.storage === 'browser' && scenario.data === 'none';
+
+  const browserFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
 
   const platform: Platform = {
     sensors: createSimulatedSensors(scenario, clock),
@@ -40,11 +43,14 @@ export function createSimulatedPhone(initialScenario: Scenario): SimulatedPhone 
         return connectivityEmitter.subscribe(listener);
       },
     },
-    lifecycle: { isActive: () => true, subscribe: () => () => {} },
+    lifecycle: {
+      isActive: () => scenario.appState === 'active',
+      subscribe: lifecycleEmitter.subscribe,
+    },
     clock,
     device: {
-      locale: new Intl.NumberFormat().resolvedOptions().locale,
-      uses24HourClock: null,
+      locale: browserFormat.locale,
+      uses24HourClock: !browserFormat.hour12,
       playHaptic: () => {},
       setKeepAwake: () => {},
       openSystemSettings: () => console.info('A phone would open its system settings now.'),
@@ -58,6 +64,7 @@ export function createSimulatedPhone(initialScenario: Scenario): SimulatedPhone 
   function updateScenario(changes: Partial<Scenario>): void {
     Object.assign(scenario, changes);
     if (changes.network) connectivityEmitter.emit(changes.network === 'online');
+    if (changes.appState) lifecycleEmitter.emit(changes.appState === 'active');
   }
 
   return { platform, clock, memoryStore, updateScenario };

@@ -19,8 +19,6 @@ export interface Formatter {
   formatTime(timeMs: number): string;
   /** `09:14:07` */
   formatTimeWithSeconds(timeMs: number): string;
-  /** `09:00`, in UTC */
-  formatUtcTime(timeMs: number): string;
   /** `4 Jan` */
   formatDayAndMonth(timeMs: number): string;
   /** `4 Jan 2027` */
@@ -70,8 +68,10 @@ export function createFormatter({ locale, uses24HourClock }: Device, { t }: i18n
     return formatDateTime(timeMs, { day: 'numeric', month: 'short', year: 'numeric' });
   }
 
+  // Not `timeStyle`: with it, Hermes on iOS ignores `hourCycle`.
   const timeOptions: Intl.DateTimeFormatOptions = {
-    timeStyle: 'short',
+    hour: uses24HourClock ? '2-digit' : 'numeric',
+    minute: '2-digit',
     ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
   };
 
@@ -92,10 +92,7 @@ export function createFormatter({ locale, uses24HourClock }: Device, { t }: i18n
     formatTime: (timeMs) => formatDateTime(timeMs, timeOptions),
 
     formatTimeWithSeconds: (timeMs) =>
-      formatDateTime(timeMs, { ...timeOptions, timeStyle: 'medium' }),
-
-    formatUtcTime: (timeMs) =>
-      formatDateTime(timeMs, { timeStyle: 'short', hourCycle: 'h23', timeZone: 'UTC' }),
+      formatDateTime(timeMs, { ...timeOptions, second: '2-digit' }),
 
     formatDayAndMonth: (timeMs) => formatDateTime(timeMs, { day: 'numeric', month: 'short' }),
 
