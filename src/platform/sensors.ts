@@ -79,7 +79,7 @@ async function checkAvailability(): Promise<boolean> {
  *
  * Android unregisters a sensor when the activity pauses, and registers it only when the native
  * listener count goes from 0 to 1. So there is one native listener per sensor, and it is removed and
- * added again for each new subscriber and on each return to the foreground.
+ * added again for a subscriber that starts in the background, and on each return to the foreground.
  */
 export function createSensors(lifecycle: AppLifecycle): Sensors {
   const emitter = createEmitter<SensorSample>();
@@ -99,7 +99,8 @@ export function createSensors(lifecycle: AppLifecycle): Sensors {
 
     subscribe(listener) {
       const unsubscribe = emitter.subscribe(listener);
-      restartSamples();
+      // In the foreground a restart would only cost the other subscribers samples.
+      if (!stopSamples || !lifecycle.isActive()) restartSamples();
       return () => {
         unsubscribe();
         if (emitter.getListenerCount() > 0) return;

@@ -104,6 +104,15 @@ describe('subscriptions', () => {
     expect(countSamplesInOneSecond(samples)).toBeGreaterThanOrEqual(20);
   });
 
+  it('loses no sample when a second subscriber starts in the foreground', () => {
+    const { collectSamples } = setUpSensors();
+    const { samples } = collectSamples();
+    jest.advanceTimersByTime(IOS_CALIBRATION_MS);
+    const expectedCount = countSamplesInOneSecond(samples);
+    collectSamples();
+    expect(countSamplesInOneSecond(samples)).toBe(expectedCount);
+  });
+
   it('releases the sensors with the last subscriber', () => {
     const { collectSamples } = setUpSensors();
     [collectSamples(), collectSamples()].forEach(({ unsubscribe }) => unsubscribe());
@@ -111,9 +120,10 @@ describe('subscriptions', () => {
   });
 
   it('delivers to a subscriber that starts behind a locked screen while another one exists', () => {
-    const { collectSamples } = setUpSensors();
+    const { collectSamples, lifecycle } = setUpSensors();
     collectSamples();
     pauseActivity();
+    lifecycle.setActive(false);
     expect(countSamplesInOneSecond(collectSamples().samples)).toBeGreaterThanOrEqual(20);
   });
 
