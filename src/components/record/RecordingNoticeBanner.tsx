@@ -12,6 +12,7 @@ import { Banner, type BannerAction, type BannerProps } from '../ui/Banner';
 const NOTICE_STYLES: Record<RecordingNotice['cause'], Pick<BannerProps, 'tone' | 'icon'>> = {
   interrupted: { tone: 'warning', icon: 'pause-circle-outline' },
   readingLimit: { tone: 'warning', icon: 'stop-circle-outline' },
+  damaged: { tone: 'danger', icon: 'alert-circle-outline' },
   storageFull: { tone: 'danger', icon: 'alert-circle-outline' },
 };
 

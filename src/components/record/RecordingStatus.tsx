@@ -1,12 +1,15 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
+
+/** In a narrower window, the reading count and the interval do not fit on one line. */
+const MIN_ONE_LINE_WINDOW_WIDTH = 360;
 
 /** `00:12:48`. The hours do not wrap at 24. */
 function formatTimer(elapsedSec: number): string {
@@ -51,12 +54,14 @@ function ReadingCount(): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation('record');
   const session = useAtomValue(useServices().recorder.activeSessionAtom);
-  const { intervalSec } = useSettings();
+  const settings = useSettings();
+  const { width, fontScale } = useWindowDimensions();
+  const separator = width < MIN_ONE_LINE_WINDOW_WIDTH * fontScale ? '\n' : ' · ';
+  const progress = session ? t('readingCount', { count: session.readingCount }) : t('ready');
+  const { intervalSec } = session ?? settings;
   return (
     <AppText variant="caption" color="secondary" isNumeric style={tw`flex-1 text-right`}>
-      {session
-        ? t('progress', { count: session.readingCount, intervalSec: session.intervalSec })
-        : t('ready', { intervalSec })}
+      {progress + separator + t('interval', { intervalSec })}
     </AppText>
   );
 }

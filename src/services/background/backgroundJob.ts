@@ -7,6 +7,7 @@ import type { LocationFix } from '../../types/location';
 import type { Session } from '../../types/session';
 import type { CoreDependencies } from '../coreDependencies';
 import { createReading } from '../recording/createReading';
+import { isLastChunkReadable } from '../recording/isLastChunkReadable';
 import type { SessionRepository } from '../sessions/sessionRepository';
 import type { Settings } from '../settings/settingsSchema';
 import type { SettingsService } from '../settings/settingsService';
@@ -41,10 +42,12 @@ export function createBackgroundJob(
     timeMs: number,
     { backgroundIntervalMin, accuracyMode }: Settings,
   ): Promise<Session> {
-    const dailySession = (await sessions.listSessions()).find(
+    const dailySessions = (await sessions.listSessions()).filter(
       ({ source, startedAt }) => source === 'background' && isSameDay(startedAt, timeMs),
     );
-    if (dailySession) return dailySession;
+    for (const session of dailySessions) {
+      if (await isLastChunkReadable(sessions, session)) return session;
+    }
     return sessions.createSession({
       // Not derived from the date: the server would take the readings of a session that replaces a
       // deleted one for duplicates.

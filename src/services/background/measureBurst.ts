@@ -2,7 +2,7 @@ import type { FilteredField } from '../../geomagnetism/intervalFilter';
 import type { Sensors } from '../../types/platform';
 import { createFieldSampler } from '../recording/fieldSampler';
 
-export const BURST_DURATION_MS = 2000;
+const BURST_DURATION_MS = 2000;
 export const BURST_TIMEOUT_MS = 5000;
 
 /**

@@ -11,6 +11,7 @@ import { MAX_READING_COUNT, type SessionRepository } from '../sessions/sessionRe
 import type { SettingsService } from '../settings/settingsService';
 import type { SharingService } from '../sharing/sharingService';
 import { createSessionName } from './createSessionName';
+import { isLastChunkReadable } from './isLastChunkReadable';
 import { watchElapsedTime } from './watchElapsedTime';
 import { watchReadings, type ReadingWatch } from './watchReadings';
 
@@ -23,7 +24,7 @@ export interface RecorderDependencies extends CoreDependencies {
 
 /** Why a recording ended, or did not start, without the user's request. */
 export interface RecordingNotice {
-  cause: 'interrupted' | 'storageFull' | 'readingLimit';
+  cause: 'interrupted' | 'storageFull' | 'damaged' | 'readingLimit';
   /** Null when there is no session to open. */
   sessionId: string | null;
 }
@@ -115,10 +116,10 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
 
   /** Releases the sensors, the GPS and the screen, and returns the session's end time. */
   function endRecording({ session, readingWatch, subscriptions }: Recording): number {
-    // Derived from the elapsed time, so that a clock set back cannot end a session before its start.
-    const endTimeMs = Date.parse(session.startedAt) + store.get(elapsedMsAtom);
     readingWatch.stop();
     subscriptions.forEach((unsubscribe) => unsubscribe());
+    // Derived from the elapsed time, so that a clock set back cannot end a session before its start.
+    const endTimeMs = Date.parse(session.startedAt) + store.get(elapsedMsAtom);
     platform.device.setKeepAwake(false);
     recording = null;
     store.set(activeSessionAtom, null);
@@ -126,21 +127,23 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     return endTimeMs;
   }
 
-  function reportStorageFull(sessionId: string | null): void {
-    store.set(noticeAtom, { cause: 'storageFull', sessionId });
+  async function reportWriteFailure(session?: Session): Promise<void> {
+    const isDamaged = session !== undefined && !(await isLastChunkReadable(sessions, session));
+    const cause = isDamaged ? 'damaged' : 'storageFull';
+    store.set(noticeAtom, { cause, sessionId: session?.id ?? null });
   }
 
   async function saveRecording(activeRecording: Recording): Promise<void> {
-    const { id } = activeRecording.session;
+    const { session } = activeRecording;
     await sessions
-      .closeSession(id, endRecording(activeRecording))
-      .catch(() => reportStorageFull(id));
-    void sharing.queueAutomaticShare(id);
+      .closeSession(session.id, endRecording(activeRecording))
+      .catch(() => reportWriteFailure(session));
+    void sharing.queueAutomaticShare(session.id);
   }
 
   async function discardRecording(activeRecording: Recording): Promise<void> {
     endRecording(activeRecording);
-    await sessions.deleteSession(activeRecording.session.id).catch(() => reportStorageFull(null));
+    await sessions.deleteSession(activeRecording.session.id).catch(() => reportWriteFailure());
   }
 
   function abortRecording(): Promise<void> {
@@ -158,8 +161,9 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
       recording.session = await sessions.appendReading(sessionId, reading);
     } catch {
       if (isDeleted(sessionId)) return;
+      const { session } = recording;
       await saveRecording(recording);
-      return reportStorageFull(sessionId);
+      return reportWriteFailure(session);
     }
     store.set(activeSessionAtom, recording.session);
     if (recording.session.readingCount >= MAX_READING_COUNT) {
@@ -181,7 +185,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
       enqueue(async () => {
         if (recording) return;
         store.set(noticeAtom, null);
-        await createSession().then(beginRecording, () => reportStorageFull(null));
+        await createSession().then(beginRecording, () => reportWriteFailure());
       }),
 
     stopRecording() {
@@ -212,13 +216,15 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
 
     recoverInterruptedSessions: () =>
       enqueue(async () => {
+        let openSession: Session | undefined;
         try {
+          openSession = (await sessions.listSessions()).find(({ endedAt }) => endedAt === null);
           const closedSessions = await sessions.closeInterruptedSessions();
           for (const { id } of closedSessions) void sharing.queueAutomaticShare(id);
           if (closedSessions.length === 0) return;
           store.set(noticeAtom, { cause: 'interrupted', sessionId: closedSessions[0].id });
         } catch {
-          reportStorageFull(null);
+          await reportWriteFailure(openSession);
         }
       }),
 

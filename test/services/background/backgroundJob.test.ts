@@ -5,8 +5,10 @@ import { BURST_TIMEOUT_MS } from '../../../src/services/background/measureBurst'
 import { SCHEDULE_KEY } from '../../../src/services/background/readingSchedule';
 import { clearStoredData } from '../../../src/services/clearStoredData';
 import { createServices } from '../../../src/services/createServices';
+import { getChunkKey } from '../../../src/services/sessions/sessionKeys';
 import type { LocationFix } from '../../../src/types/location';
 import { createFakePlatform, type FakePlatform } from '../../fakes/createFakePlatform';
+import { createTestReading } from '../../support/sessionFixtures';
 import { FAULT_KINDS, readAllReadings } from '../../support/storageFaults';
 
 const START_MS = new Date(2027, 0, 10, 12).getTime();
@@ -115,6 +117,17 @@ describe('the daily session', () => {
     await runJobAt(platform, hoursToMilliseconds(12) - INTERVAL_MS);
     await runJobAt(platform, hoursToMilliseconds(12));
     expect(await listSessions(platform)).toMatchObject([{ readingCount: 1 }, { readingCount: 2 }]);
+  });
+
+  it('is continued by one new session after its chunk is corrupted', async () => {
+    const { platform, services, session } = await takeOneReading();
+    for (let index = 0; index < 30; index++) {
+      await services.sessions.appendReading(session.id, createTestReading());
+    }
+    await platform.keyValueStore.setItem(getChunkKey(session.id, 0), '{');
+    await runJobAt(platform, INTERVAL_MS);
+    await runJobAt(platform, 2 * INTERVAL_MS);
+    expect(await listSessions(platform)).toMatchObject([{ readingCount: 2 }, { id: session.id }]);
   });
 
   it('is a new one, with a new ID, after stored data is cleared', async () => {
