@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import * as appTextModule from '../../src/components/ui/AppText';
 import { MAX_READING_COUNT } from '../../src/services/sessions/sessionRepository';
@@ -137,10 +138,19 @@ describe('location', () => {
     expect(screen.getByText(title)).toBeOnTheScreen();
   });
 
+  test('a short window, which hides the card, shows a missing fix in the header', async () => {
+    jest
+      .spyOn(Dimensions, 'get')
+      .mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 1 });
+    await openRecordTab(({ location }) => (location.position = null));
+
+    expect(screen.getByText('No GPS')).toBeOnTheScreen();
+  });
+
   test('without any position the screen says that the check needs one', async () => {
     await openRecordTab(({ location }) => (location.position = null));
 
-    expect(screen.getByText('The check needs a location')).toBeOnTheScreen();
+    expect(screen.getByText('Quality check needs a location')).toBeOnTheScreen();
   });
 
   test('a last known position shows its age', async () => {
@@ -159,6 +169,14 @@ describe('location', () => {
     await pressControl('Location is not allowed');
 
     expect(platform.device.systemSettingsOpenCount).toBe(1);
+  });
+
+  test("with location turned off, nothing links to the app's settings, which lack that switch", async () => {
+    await openRecordTab(({ location }) => (location.areServicesEnabled = false));
+    expect(screen.queryByRole('button', { name: 'Location is turned off' })).toBeNull();
+
+    await pressControl('Start');
+    expect(screen.queryByRole('button', { name: 'Open system settings' })).toBeNull();
   });
 
   test('Start asks for the permission and then records positions', async () => {
@@ -352,6 +370,13 @@ describe('Marker', () => {
     expect(await listWaypoints()).toMatchObject([{ lat: 40, note: 'Old well' }]);
   });
 
+  test('"Add note" is not offered on another tab, where iOS cannot open its dialog', async () => {
+    await addMarker();
+    await openTab('Data');
+
+    expect(screen.queryByRole('button', { name: 'Add note' })).toBeNull();
+  });
+
   test('a failed save is reported', async () => {
     const { platform } = await addMarker();
     platform.keyValueStore.failOneWriteAfter(0);
@@ -384,6 +409,15 @@ describe('Sensor check', () => {
 
     expect(screen.getByRole('heading', { name: 'Not ready for surveys' })).toBeOnTheScreen();
     expect(screen.getByText('Remove a magnetic case')).toBeOnTheScreen();
+  });
+
+  test('a biased phone that is turned too early is still told to recalibrate', async () => {
+    const { sensors } = await startSensorCheck({ x: 0, y: 0, z: 3000 });
+    await advanceTime(3000);
+    sensors.attitude = { heading: 0, pitch: 0, roll: 180 };
+    await advanceTime(17_100);
+
+    expect(screen.getByText('Repeat the figure-8')).toBeOnTheScreen();
   });
 
   test('a phone that is not turned gets "Not enough coverage"', async () => {

@@ -29,7 +29,7 @@ export function FieldTrace(): ReactElement {
       })
     : t('trace.empty');
 
-  const spanWidthAt = (y: number): Record<'x1' | 'x2' | 'y1' | 'y2', number> => ({
+  const getHorizontalLine = (y: number): Record<'x1' | 'x2' | 'y1' | 'y2', number> => ({
     x1: 0,
     x2: size.width,
     y1: y,
@@ -48,7 +48,7 @@ export function FieldTrace(): ReactElement {
         {GRID_LINE_FRACTIONS.map((fraction) => (
           <Line
             key={fraction}
-            {...spanWidthAt(fraction * size.height - 0.5)}
+            {...getHorizontalLine(fraction * size.height - 0.5)}
             stroke={colors.track}
           />
         ))}
@@ -57,7 +57,7 @@ export function FieldTrace(): ReactElement {
             <Path d={geometry.areaPath} fill={colors.primary} fillOpacity={0.1} />
             {geometry.modelY !== null && (
               <Line
-                {...spanWidthAt(geometry.modelY)}
+                {...getHorizontalLine(geometry.modelY)}
                 stroke={colors.secondary}
                 strokeDasharray="4 4"
               />

@@ -35,13 +35,15 @@ export function NoPositionDialog({
       onConfirm={onConfirm}
       onCancel={onCancel}
     >
-      <Button
-        variant="plain"
-        icon="open-outline"
-        label={t('common:actions.openSystemSettings')}
-        onPress={openSystemSettings}
-        style={tw`-my-2 max-w-full self-start`}
-      />
+      {accessProblem !== 'servicesOff' && (
+        <Button
+          variant="plain"
+          icon="open-outline"
+          label={t('common:actions.openSystemSettings')}
+          onPress={openSystemSettings}
+          style={tw`-my-2 max-w-full self-start`}
+        />
+      )}
     </ConfirmDialog>
   );
 }

@@ -2,8 +2,9 @@ import { useAtomValue } from 'jotai';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSaveFailedToast } from '../../hooks/useSaveFailedToast';
+import { useScreenToast } from '../../hooks/useScreenToast';
 import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
 import type { AddedWaypoint } from '../../services/recording/recorder';
 import { MAX_WAYPOINT_NOTE_LENGTH } from '../../services/sessions/sessionRepository';
 import { Button } from '../ui/Button';
@@ -11,9 +12,11 @@ import { PromptDialog } from '../ui/PromptDialog';
 
 /** Shows the button only while recording, but stays mounted so that a note survives the stop. */
 export function WaypointButton(): ReactElement {
-  const { t } = useTranslation(['record', 'common']);
+  const { t } = useTranslation('record');
   const { recorder, sessions, platform } = useServices();
-  const showToast = useToast();
+  // iOS does not present the note dialog while this screen is hidden.
+  const showToast = useScreenToast();
+  const showSaveFailed = useSaveFailedToast();
   const isRecording = useAtomValue(recorder.isRecordingAtom);
   const [noteTarget, setNoteTarget] = useState<AddedWaypoint | null>(null);
 
@@ -30,9 +33,7 @@ export function WaypointButton(): ReactElement {
   }
 
   function addWaypoint(): void {
-    recorder
-      .addWaypoint()
-      .then(confirmWaypoint, () => showToast({ tone: 'danger', message: t('common:saveFailed') }));
+    recorder.addWaypoint().then(confirmWaypoint, showSaveFailed);
   }
 
   return (

@@ -32,12 +32,17 @@ const ADVICE_ICONS = {
   holdStill: 'hand-left-outline',
 } satisfies Record<string, IconName>;
 
-function listAdvice({ verdict, noise }: SensorAssessment): (keyof typeof ADVICE_ICONS)[] {
+function listAdvice({
+  verdict,
+  noise,
+  variation,
+}: SensorAssessment): (keyof typeof ADVICE_ICONS)[] {
   if (verdict === 'passed') return ['keepSetup'];
   if (verdict === 'incomplete') return ['turnMore'];
-  // Noise also inflates the variation, so it is the first thing to remove.
-  if (noise.outcome === 'failed') return ['avoidMetal', 'holdStill', 'removeCase'];
-  return ['removeCase', 'avoidMetal', 'calibrate'];
+  if (noise.outcome !== 'failed') return ['removeCase', 'avoidMetal', 'calibrate'];
+  if (variation.outcome !== 'failed') return ['avoidMetal', 'holdStill', 'removeCase'];
+  // Noise inflates the variation, and a bias inflates the noise of a phone that is not held still.
+  return ['avoidMetal', 'holdStill', 'removeCase', 'calibrate'];
 }
 
 export function CheckResult({ assessment }: { assessment: SensorAssessment }): ReactElement {
