@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSaveFailedToast } from './useSaveFailedToast';
 import { useServices } from './useServices';
 import { useSettings, useUpdateSettings } from './useSettings';
 import { useToast } from './useToast';
@@ -22,19 +23,19 @@ export function useBackgroundToggle(): BackgroundToggle {
   const { backgroundOn } = useSettings();
   const updateSettings = useUpdateSettings();
   const showToast = useToast();
-  const { t } = useTranslation(['background', 'common']);
+  const showSaveFailed = useSaveFailedToast();
+  const { t } = useTranslation('background');
   const [step, setStep] = useState<Step>('idle');
-
-  function endWithToast(message: string): void {
-    setStep('idle');
-    showToast({ tone: 'danger', message });
-  }
 
   async function startTurningOn(): Promise<void> {
     setStep('requestingForeground');
     const result = await background.requestForegroundAccess();
-    if (result === 'servicesOff') endWithToast(t('servicesOffToast'));
-    else setStep(result === 'granted' ? 'explaining' : 'denied');
+    if (result === 'servicesOff') {
+      setStep('idle');
+      showToast({ tone: 'danger', message: t('servicesOffToast') });
+    } else {
+      setStep(result === 'granted' ? 'explaining' : 'denied');
+    }
   }
 
   return {
@@ -51,7 +52,8 @@ export function useBackgroundToggle(): BackgroundToggle {
       try {
         setStep((await background.turnOn()) === 'granted' ? 'idle' : 'denied');
       } catch {
-        endWithToast(t('common:saveFailed'));
+        setStep('idle');
+        showSaveFailed();
       }
     },
 

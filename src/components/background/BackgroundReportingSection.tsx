@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBackgroundToggle } from '../../hooks/useBackgroundToggle';
+import { useSaveFailedToast } from '../../hooks/useSaveFailedToast';
 import { useSensorAvailability } from '../../hooks/useSensorAvailability';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
-import { useToast } from '../../hooks/useToast';
 import { BACKGROUND_INTERVAL_MIN } from '../../services/settings/settingsSchema';
 import { Banner } from '../ui/Banner';
 import { ListRow } from '../ui/ListRow';
@@ -19,15 +19,13 @@ export function BackgroundReportingSection(): ReactElement {
   const { t } = useTranslation(['background', 'common']);
   const { background } = useServices();
   const { backgroundOn, backgroundIntervalMin } = useSettings();
-  const showToast = useToast();
+  const showSaveFailed = useSaveFailedToast();
   const isSensorMissing = useSensorAvailability() === 'unavailable';
   const { step, isOn, setOn, confirmExplanation, closeDialog } = useBackgroundToggle();
   const request = { isPending: step === 'requestingBackground', onConfirm: confirmExplanation };
 
   function saveInterval(intervalMin: number): Promise<void> {
-    return background
-      .setIntervalMin(intervalMin)
-      .catch(() => showToast({ tone: 'danger', message: t('common:saveFailed') }));
+    return background.setIntervalMin(intervalMin).catch(showSaveFailed);
   }
 
   return (
