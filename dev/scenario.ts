@@ -16,6 +16,7 @@ export const scenarioSchema = z.strictObject({
   /** `undetermined` becomes `granted` when the app asks. */
   permission: z.enum(['granted', 'approximate', 'undetermined', 'denied']).default('granted'),
   backgroundPermission: z.enum(['granted', 'undetermined', 'denied']).default('undetermined'),
+  appState: z.enum(['active', 'background']).default('active'),
   network: z.enum(['online', 'offline']).default('online'),
   /** `server` is the real API at `apiUrl`; the others are answered in the page. */
   backend: z.enum(['server', 'ok', 'unavailable', 'rejected', 'pending']).default('server'),

@@ -1,3 +1,4 @@
+import { getChunkKey } from '../../../src/services/sessions/sessionKeys';
 import type { Scene, SceneDriver } from '../scene';
 
 /** Long enough to fill the trace, and to walk over the simulated dipole. */
@@ -25,6 +26,15 @@ async function openNoPositionDialog(driver: SceneDriver): Promise<void> {
 
 async function fillStore({ page }: SceneDriver): Promise<void> {
   await page.evaluate(() => void (simulator.memoryStore.isFull = true));
+}
+
+async function corruptActiveSession({ page }: SceneDriver): Promise<void> {
+  const sessionId = await page.evaluate(() => {
+    const { store, recorder } = simulator.services;
+    return store.get(recorder.activeSessionIdAtom);
+  });
+  if (!sessionId) throw new Error('No active session');
+  await page.evaluate((key) => simulator.memoryStore.setItem(key, '{'), getChunkKey(sessionId, 0));
 }
 
 /** Runs in the page. Fills the active session to five readings below the cap. */
@@ -117,6 +127,15 @@ export const SCENES: Scene[] = [
       await waitForValues(driver);
       await fillStore(driver);
       await driver.pressControl('Start');
+    },
+  },
+  {
+    name: 'record-damaged',
+    async prepare(driver) {
+      await startRecording(driver, 30_000);
+      await corruptActiveSession(driver);
+      await driver.advanceTime(30_000);
+      await driver.waitForText('part of it is damaged');
     },
   },
   {

@@ -1,3 +1,4 @@
+import { RESTING_DURATION_MS } from '../../../src/services/sensor-check/sensorCheck';
 import type { Scenario } from '../../scenario';
 import type { Scene, SceneDriver } from '../scene';
 
@@ -8,7 +9,7 @@ async function runCheck(
 ): Promise<void> {
   await driver.pressControl('Sensor check');
   await driver.pressControl('Start check');
-  await driver.advanceTime(5000);
+  await driver.advanceTime(RESTING_DURATION_MS);
   await driver.updateScenario({ motion: turningMotion });
   await driver.advanceTime(turningDurationMs);
 }
@@ -44,6 +45,15 @@ export const SCENES: Scene[] = [
   createResultScene('sensor-check-biased', 'biased', 'tumbling'),
   createResultScene('sensor-check-noisy', 'noisy', 'tumbling'),
   createResultScene('sensor-check-incomplete', 'clean', 'upright'),
+  {
+    name: 'sensor-check-interrupted',
+    async prepare(driver) {
+      await runCheck(driver, 'level', 0);
+      await driver.updateScenario({ appState: 'background' });
+      await driver.updateScenario({ appState: 'active' });
+      await driver.waitForText('The check was interrupted');
+    },
+  },
   {
     name: 'sensor-check-no-data',
     scenario: { sensor: 'silent' },
