@@ -33,9 +33,9 @@ export function CalculatorScreen(): ReactElement {
   useReopenedCalculation(openCalculation);
 
   const computeButton = <Button label={t('compute')} onPress={() => submitForm(form)} />;
+  const isWindowShort = height < MIN_FORM_WINDOW_HEIGHT * fontScale;
   // The footer stays in view, also above the keyboard.
-  const isFormCutOff = isKeyboardVisible || height < MIN_FORM_WINDOW_HEIGHT * fontScale;
-  const isComputeInFooter = isFormCutOff && !calculation;
+  const isComputeInFooter = (isKeyboardVisible || isWindowShort) && !calculation;
 
   const header = (
     <TabHeader
@@ -62,6 +62,7 @@ export function CalculatorScreen(): ReactElement {
         <InputCard
           calculator={calculator}
           fieldRefs={fieldRefs}
+          isWindowShort={isWindowShort}
           computeButton={!isComputeInFooter && computeButton}
         />
         <View ref={resultRef} collapsable={false} style={tw`gap-3`}>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Calculation } from '../types/calculation';
 import { roundTo } from '../utils/numbers';
+import { preventLineBreaks } from '../utils/preventLineBreaks';
 import { useFormatter } from './useFormatter';
 
 export const ANGLE_FRACTION_DIGITS = 2;
@@ -33,10 +34,10 @@ export function useCalculationText(calculation: Calculation): CalculationText {
 
   return {
     position: formatCoordinates(calculation),
-    altitude: t('common:distance.kilometers', {
-      value: formatNumber(altKm, altitudeFractionDigits),
-    }),
-    date: formatCalendarDate(calculation.date),
+    altitude: preventLineBreaks(
+      t('common:distance.kilometers', { value: formatNumber(altKm, altitudeFractionDigits) }),
+    ),
+    date: preventLineBreaks(formatCalendarDate(calculation.date)),
     declination: t('degrees', { value: formatSignedNumber(decl, ANGLE_FRACTION_DIGITS) }),
     declinationSide: t(`common:hemisphere.${side}`),
     declinationOffset: t(`declinationOffset.${side}`, {

@@ -17,7 +17,7 @@ function hasSameCoordinates(a: CalculatorForm, b: CalculatorForm): boolean {
   return a.latitude === b.latitude && a.longitude === b.longitude;
 }
 
-/** Editing a coordinate abandons the request, so that a late fix never replaces typed text. */
+/** A late fix never replaces typed text. Editing a coordinate cancels the request. */
 export function useLocateMe(
   form: CalculatorForm,
   setForm: Dispatch<SetStateAction<CalculatorForm>>,
@@ -32,11 +32,12 @@ export function useLocateMe(
     const result = await position.locate();
     setRequest((latest) => (latest === pendingRequest ? { form, state: result } : latest));
     if (result.status !== 'located') return;
-    setForm((latest) =>
-      hasSameCoordinates(latest, form)
-        ? fillLocationFix(latest, result.fix, decimalSeparator)
-        : latest,
-    );
+    setForm((latest) => {
+      if (!hasSameCoordinates(latest, form)) return latest;
+      const filledForm = fillLocationFix(latest, result.fix, decimalSeparator);
+      const isAltitudeEdited = latest.altitude !== form.altitude;
+      return isAltitudeEdited ? { ...filledForm, altitude: latest.altitude } : filledForm;
+    });
   }
 
   const isRelevant = request !== null && hasSameCoordinates(request.form, form);

@@ -73,11 +73,14 @@ async function saveAndGetCalculations({ store, calculations }: Services) {
 }
 
 describe('result', () => {
-  test('acceptance check 4: computes offline, with uncertainty and yearly change', async () => {
+  test.each([
+    ['a hyphen', '-105.0'],
+    ['a minus sign', '−105.0'],
+  ])('acceptance check 4: computes offline from a longitude with %s', async (_name, longitude) => {
     const platform = createFakePlatform();
     platform.connectivity.setConnected(false);
     await openCalculator({ platform });
-    await computeField({ Longitude: '−105.0' });
+    await computeField({ Longitude: longitude });
 
     expect(screen.getByText(BOULDER_DECLINATION)).toBeOnTheScreen();
     expect(screen.getByText('± 0.35° · −0.10° a year')).toBeOnTheScreen();
@@ -324,6 +327,16 @@ describe('Locate me', () => {
     expect(screen.getByText('40.0000°N 105.0000°W · 0.274 km')).toBeOnTheScreen();
   });
 
+  test.each([
+    [568, ['Locate me', 'Latitude']],
+    [844, ['Latitude', 'Locate me']],
+  ])('in a window %d high, the order is %j', async (height, expectedTexts) => {
+    setWindow({ height });
+    await openCalculator();
+    const texts = screen.getAllByText(/^(Locate me|Latitude)$/).map(({ props }) => props.children);
+    expect(texts).toEqual(expectedTexts);
+  });
+
   test('reports a timeout', async () => {
     await pressLocateMe({ position: null });
     await advanceTime(LOCATE_TIMEOUT_MS);
@@ -347,6 +360,15 @@ describe('Locate me', () => {
     platform.location.position = { lat: 40, lon: -105, altM: 0, horizAccM: 4 };
     await advanceTime(2000);
     expectFieldText('Latitude', '12');
+  });
+
+  test('a late fix fills the coordinates but keeps an altitude typed meanwhile', async () => {
+    const platform = await pressLocateMe({ position: null });
+    enterText('Altitude', '3');
+    platform.location.position = { lat: 40, lon: -105, altM: 274, horizAccM: 4 };
+    await advanceTime(2000);
+    expectFieldText('Latitude', '40');
+    expectFieldText('Altitude', '3');
   });
 });
 
@@ -501,7 +523,7 @@ describe('History', () => {
     await computeField();
     await pressControl('Save to History');
     await pressControl('Compute');
-    expect(screen.getByRole('button', { name: 'Saved' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Saved to History' })).toBeDisabled();
   });
 
   test('a failed save is reported and can be repeated', async () => {

@@ -63,6 +63,8 @@ export const SCENES: Scene[] = [
     async prepare(driver) {
       await computeField(driver, {});
       await driver.fillField('True bearing', '400');
+      // The browser ignores `selectionColor` and would draw the selection in blue.
+      await driver.page.getByLabel('True bearing').blur();
       await driver.scrollToText('Convert a bearing');
     },
   },
@@ -71,10 +73,19 @@ export const SCENES: Scene[] = [
     prepare: (driver) => computeField(driver, { Latitude: '90', Date: '2014-06-01' }),
   },
   {
+    name: 'calculator-packed-pair',
+    async prepare(driver) {
+      await pressOnForm(driver, 'Today');
+      await driver.fillField('Latitude', '403823N 0734643W');
+      await driver.pressControl('Compute');
+    },
+  },
+  {
     name: 'calculator-stale',
     async prepare(driver) {
       await computeField(driver, {});
       await driver.pressControl('North. Switch to south');
+      await driver.scrollToText('Tap Compute for the new result', 'center');
     },
   },
   {
@@ -152,7 +163,7 @@ export const SCENES: Scene[] = [
     name: 'history-reopened',
     async prepare(driver) {
       await openSavedHistory(driver);
-      await driver.pressControl(/15 Mar 2027/);
+      await driver.pressControl(/15\sMar\s2027/);
     },
   },
   {

@@ -4,33 +4,33 @@ import { useTranslation } from 'react-i18next';
 import { EDITION_NAMES } from '../../geomagnetism/editions';
 import type { Calculator } from '../../hooks/useCalculator';
 import type { FieldRefs } from '../../hooks/useCalculatorScroll';
-import { useLocateMe } from '../../hooks/useLocateMe';
-import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
-import { fillCurrentDate } from '../../services/calculator/calculatorForm';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { EditionHint } from './EditionHint';
-import { FieldGrid } from './FieldGrid';
+import { FormShortcuts } from './FormShortcuts';
 import { InputFields } from './InputFields';
-import { LocateFailureBanner } from './LocateFailureBanner';
 
-const MIN_BUTTON_WIDTH = 135;
 const EDITION_OPTIONS = EDITION_NAMES.map((edition) => ({ value: edition, label: edition }));
 
 interface InputCardProps {
   calculator: Calculator;
   fieldRefs: FieldRefs;
+  /** Puts the shortcuts above the fields, so that Locate me and the position are in view together. */
+  isWindowShort: boolean;
   computeButton: ReactNode;
 }
 
-export function InputCard({ calculator, fieldRefs, computeButton }: InputCardProps): ReactElement {
+export function InputCard({
+  calculator,
+  fieldRefs,
+  isWindowShort,
+  computeButton,
+}: InputCardProps): ReactElement {
   const { t } = useTranslation('calculator');
   const { tw } = useTheme();
-  const { clock } = useServices().platform;
   const { form, errors, setForm, submitForm } = calculator;
-  const { locateState, locate } = useLocateMe(form, setForm);
+  const shortcuts = <FormShortcuts calculator={calculator} />;
 
   return (
     <Card style={tw`gap-3`}>
@@ -40,28 +40,12 @@ export function InputCard({ calculator, fieldRefs, computeButton }: InputCardPro
         value={form.edition}
         onChange={(edition) => setForm({ ...form, edition })}
       />
+      {isWindowShort && shortcuts}
       <InputFields calculator={calculator} fieldRefs={fieldRefs} />
       {errors.date === 'outsideEdition' && (
         <EditionHint form={form} onSelectEdition={(edition) => submitForm({ ...form, edition })} />
       )}
-      <LocateFailureBanner state={locateState} />
-      <FieldGrid minFieldWidth={MIN_BUTTON_WIDTH}>
-        <Button
-          variant="secondary"
-          icon="locate"
-          label={t('locateMe')}
-          isBusy={locateState.status === 'locating'}
-          onPress={locate}
-          style={tw`min-h-11`}
-        />
-        <Button
-          variant="secondary"
-          icon="today-outline"
-          label={t('today')}
-          onPress={() => setForm(fillCurrentDate(form, clock.getTimeMs()))}
-          style={tw`min-h-11`}
-        />
-      </FieldGrid>
+      {!isWindowShort && shortcuts}
       {computeButton}
     </Card>
   );

@@ -9,8 +9,9 @@ export function LocateFailureBanner({ state }: { state: LocateState }): ReactEle
   const { t } = useTranslation(['calculator', 'common']);
   const { device } = useServices().platform;
 
-  if (state.status === 'idle' || state.status === 'locating' || state.status === 'located')
+  if (state.status === 'idle' || state.status === 'locating' || state.status === 'located') {
     return null;
+  }
 
   const needsSystemSettings = state.status === 'denied' && !state.canAskAgain;
   const settingsAction = {

@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSaveFailedToast } from '../../hooks/useSaveFailedToast';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { createCalculationTable } from '../../services/calculator/calculationTable';
@@ -10,18 +11,18 @@ import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 
 export function ResultActions({ calculation }: { calculation: Calculation }): ReactElement {
-  const { t } = useTranslation(['calculator', 'common', 'exports']);
+  const { t } = useTranslation(['calculator', 'exports']);
   const { calculations, exporter } = useServices();
   const showToast = useToast();
+  const showSaveFailedToast = useSaveFailedToast();
   const [isExporting, setIsExporting] = useState(false);
   const savedCalculations = useAtomValue(calculations.calculationsAtom);
   const isSaved = savedCalculations.some(({ id }) => id === calculation.id);
 
   function saveCalculation(): void {
-    calculations.saveCalculation(calculation).then(
-      () => showToast({ tone: 'success', message: t('savedToast') }),
-      () => showToast({ tone: 'danger', message: t('common:saveFailed') }),
-    );
+    calculations
+      .saveCalculation(calculation)
+      .then(() => showToast({ tone: 'success', message: t('saved') }), showSaveFailedToast);
   }
 
   function exportCalculation(): void {
