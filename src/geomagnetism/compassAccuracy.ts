@@ -16,3 +16,8 @@ export function combineAccuracy(
 ): CompassAccuracy | null {
   return hasInterference && systemAccuracy !== 'unreliable' ? 'low' : systemAccuracy;
 }
+
+/** True for the two levels at which the compass needs calibration. */
+export function isAccuracyLow(accuracy: CompassAccuracy | null): boolean {
+  return accuracy === 'low' || accuracy === 'unreliable';
+}

@@ -86,6 +86,30 @@ describe('heading', () => {
   });
 });
 
+describe('warning under the dial', () => {
+  const WARNING = 'Heading may be wrong';
+
+  it.each([
+    ['medium', 0],
+    ['low', 1],
+    ['unreliable', 1],
+  ] as const)('at %s accuracy appears %d times', async (accuracy, warningCount) => {
+    platform.location.compassAccuracy = accuracy;
+
+    await openCompass();
+
+    expect(screen.queryAllByText(WARNING)).toHaveLength(warningCount);
+  });
+
+  it('appears near the magnetic pole', async () => {
+    platform.location.position = { lat: 88, lon: 140, altM: 0, horizAccM: 4 };
+
+    await openCompass();
+
+    expect(screen.getByText(WARNING)).toBeOnTheScreen();
+  });
+});
+
 describe('declination', () => {
   it('is shown offline', async () => {
     platform.connectivity.setConnected(false);
@@ -165,7 +189,7 @@ describe('without a position', () => {
 
     await openCompass();
 
-    expect(screen.getByText(/^Location is turned off on this phone/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Location is turned off\. Turn it on/)).toBeOnTheScreen();
   });
 });
 
@@ -250,7 +274,7 @@ describe('sensors', () => {
 
     await advanceTime(SENSOR_TIMEOUT_MS);
 
-    expect(screen.getByText('No signal from the sensor')).toBeOnTheScreen();
+    expect(screen.getByText('No data from the sensor')).toBeOnTheScreen();
   });
 
   const countSubscriptions = () => ({

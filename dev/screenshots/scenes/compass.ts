@@ -40,6 +40,7 @@ export const SCENES: Scene[] = [
   createScene('tilted', { motion: 'tilted', compassAccuracy: 'medium' }, waitForText('Medium')),
   createScene('upright', { motion: 'upright' }, waitForText('Following the camera')),
   createScene('face-down', { motion: 'faceDown' }, waitForText('Hold the phone level')),
+  createScene('dial-warning', { compassAccuracy: 'low' }, waitForText('Heading may be wrong')),
   createScene('low-accuracy', { compassAccuracy: 'low' }, scrollToText('Check the sensor')),
   createScene('unreliable', { compassAccuracy: 'unreliable' }, scrollToText('Check the sensor')),
   createScene('interference', { sensor: 'interference' }, scrollToText('Check the sensor')),

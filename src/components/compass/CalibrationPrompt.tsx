@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { isAccuracyLow } from '../../geomagnetism/compassAccuracy';
 import { useCompassValue } from '../../hooks/useCompass';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
@@ -16,7 +17,7 @@ function useCalibrationCause(): 'silence' | 'interference' | 'lowAccuracy' | nul
   // iOS delivers no field until it has calibrated, so the figure-8 is the remedy for silence too.
   if (isSensorSilent) return 'silence';
   if (hasInterference) return 'interference';
-  return accuracy === 'low' || accuracy === 'unreliable' ? 'lowAccuracy' : null;
+  return isAccuracyLow(accuracy) ? 'lowAccuracy' : null;
 }
 
 export function CalibrationPrompt(): ReactElement | null {

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useCompassValue } from '../../hooks/useCompass';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
+import { findAccessProblem } from '../../services/position/locationStatus';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 import { Banner } from '../ui/Banner';
 
 /** Says why true north is missing, or why the declination may be off. */
@@ -31,7 +33,7 @@ export function DeclinationNotices(): ReactElement {
         <Banner
           tone="secondary"
           icon="time-outline"
-          message={t('position.age', { age: formatDuration(positionAgeMs) })}
+          message={t('position.age', { age: preventLineBreaks(formatDuration(positionAgeMs)) })}
         />
       )}
       {isModelExpired && (
@@ -58,18 +60,20 @@ function MissingPositionBanner(): ReactElement | null {
     title: t('position.title'),
   } as const;
 
-  // iOS reports the permission as denied while location services are off, so they come first.
-  if (!access.areServicesEnabled) {
+  const problem = findAccessProblem(access);
+  if (problem === 'servicesOff') {
     return <Banner {...commonProps} message={t('position.servicesOff')} />;
   }
-  if (access.status === 'granted') {
+  // An approximate position is enough for the declination.
+  if (problem === null || problem === 'approximate') {
     return <Banner {...commonProps} message={t('position.waiting')} />;
   }
-  const action = access.canAskAgain
-    ? { label: t('position.allow'), onPress: () => void position.requestAccess() }
-    : {
-        label: t('common:actions.openSystemSettings'),
-        onPress: () => platform.device.openSystemSettings(),
-      };
+  const action =
+    problem === 'permissionNeeded'
+      ? { label: t('position.allow'), onPress: () => void position.requestAccess() }
+      : {
+          label: t('common:actions.openSystemSettings'),
+          onPress: () => platform.device.openSystemSettings(),
+        };
   return <Banner {...commonProps} message={t('position.permissionNeeded')} actions={[action]} />;
 }

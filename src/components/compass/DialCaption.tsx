@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { isAccuracyLow } from '../../geomagnetism/compassAccuracy';
 import type { NorthReference } from '../../geomagnetism/convertBearing';
 import { useCompassValue } from '../../hooks/useCompass';
 import { useTheme } from '../../hooks/useTheme';
@@ -10,22 +11,33 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { NorthMark } from './NorthMark';
 
-const POSTURE_HINTS = {
-  upright: { tone: 'primary', icon: 'camera-outline' },
+const HINT_BADGES = {
   faceDown: { tone: 'warning', icon: 'phone-portrait-outline' },
+  unreliable: { tone: 'warning', icon: 'warning-outline' },
+  upright: { tone: 'primary', icon: 'camera-outline' },
 } as const;
 
-/** The legend of the north marks, or a hint while the phone is not held face up. */
+function useDialHint(): keyof typeof HINT_BADGES | null {
+  const posture = useCompassValue('posture');
+  const accuracy = useCompassValue('accuracy');
+  const isDeclinationUnreliable = useCompassValue('isDeclinationUnreliable');
+  if (posture === 'faceDown') return 'faceDown';
+  // On a small screen, the notices that give the cause are out of view.
+  if (isAccuracyLow(accuracy) || isDeclinationUnreliable) return 'unreliable';
+  return posture === 'upright' ? 'upright' : null;
+}
+
+/** The legend of the north marks, or a hint about the heading. */
 export function DialCaption(): ReactElement {
   const { t } = useTranslation('compass');
   const { tw } = useTheme();
-  const posture = useCompassValue('posture');
+  const hint = useDialHint();
   const hasTrueNorth = useCompassValue('declination') !== null;
 
   return (
     <View style={tw`min-h-7 flex-row flex-wrap content-center items-center justify-center gap-x-4`}>
-      {posture === 'upright' || posture === 'faceDown' ? (
-        <Badge label={t(`posture.${posture}`)} {...POSTURE_HINTS[posture]} />
+      {hint ? (
+        <Badge label={t(`hints.${hint}`)} {...HINT_BADGES[hint]} />
       ) : (
         <>
           {hasTrueNorth && <LegendItem reference="true" />}
