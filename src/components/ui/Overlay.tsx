@@ -29,7 +29,12 @@ export function Overlay({
       onRequestClose={onRequestClose}
     >
       <Animated.View style={[tw`flex-1 bg-scrim`, { opacity }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onScrimPress} style={tw`absolute inset-0`} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onScrimPress}
+          style={[tw`absolute inset-0`, { outlineStyle: 'solid', outlineWidth: 0 }]}
+        />
         <KeyboardAvoidingView
           behavior="padding"
           pointerEvents="box-none"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
@@ -19,6 +19,9 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { tw } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // Segments are equally wide, except that enlarged text needs the width that short labels leave.
+  const minWidthPercent = Math.floor(100 / options.length / Math.max(1, fontScale)) - 1;
   return (
     <View role="radiogroup" aria-label={label} style={tw`flex-row flex-wrap rounded-xl bg-track`}>
       {options.map((option) => {
@@ -32,7 +35,7 @@ export function SegmentedControl<Value extends string>({
             style={tw.style(
               'grow items-center justify-center rounded-xl border px-1',
               isSelected ? 'border-primary bg-surface' : 'border-track',
-              { minWidth: `${Math.floor(100 / options.length) - 1}%` },
+              { minWidth: `${minWidthPercent}%` },
             )}
           >
             <AppText variant="captionStrong" color={isSelected ? 'primary' : 'secondary'}>
