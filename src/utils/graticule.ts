@@ -1,6 +1,6 @@
 import { normalizeSignedAngle } from './angles';
 import { getVisibleBounds, projectToScreen, type MapCamera } from './mapCamera';
-import { roundTo } from './numbers';
+import { listMultiples } from './numbers';
 
 const MAX_LINE_SPACING = 110;
 /** Steps of 10° and more divide 90° or 180°, so that the lines meet at the antimeridian. */
@@ -29,12 +29,6 @@ export function roundDownToStep(value: number): number {
 
 function selectStep(maxDegrees: number): number {
   return LARGE_STEPS.find((step) => step <= maxDegrees) ?? roundDownToStep(maxDegrees);
-}
-
-function listMultiples(step: number, min: number, max: number): number[] {
-  const firstIndex = Math.ceil(min / step);
-  const count = Math.floor(max / step) - firstIndex + 1;
-  return Array.from({ length: count }, (_, index) => roundTo((firstIndex + index) * step, 9));
 }
 
 export function computeGraticule(camera: MapCamera): Graticule {

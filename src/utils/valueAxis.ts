@@ -1,3 +1,5 @@
+import { listMultiples } from './numbers';
+
 /** Largest first. Neighbors differ by at most a factor of 2, which bounds the number of ticks. */
 const STEP_MULTIPLIERS = [10, 5, 2.5, 2, 1, 0.5, 0.25, 0.2, 0.1];
 /** The share of the values' span that stays free above and below them. */
@@ -8,12 +10,6 @@ export interface ValueAxis {
   max: number;
   /** Round values from `min` to `max`. */
   ticks: number[];
-}
-
-function listMultiples(step: number, min: number, max: number): number[] {
-  const firstIndex = Math.ceil(min / step);
-  const length = Math.floor(max / step) - firstIndex + 1;
-  return Array.from({ length }, (_, index) => (firstIndex + index) * step);
 }
 
 /** An axis that holds `values`, with `minTickCount` (at most 10) to twice as many ticks. */
