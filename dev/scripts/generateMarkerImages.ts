@@ -12,14 +12,14 @@ import {
   createSymbolPaths,
   DOT_OUTLINE_WIDTH,
   DOT_RADIUS,
-  SYMBOL_RADIUS,
+  SELECTION_RADIUS,
   type SymbolPath,
 } from '../../src/utils/markerSymbols';
 import { launchChromium } from '../browser/launchChromium';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/images/markers');
 const SYMBOL_KINDS = ['waypoint', 'selection', 'user'] as const;
-const SYMBOL_IMAGE_SIZE = 2 * (SYMBOL_RADIUS + 2);
+const SYMBOL_IMAGE_SIZE = 2 * (SELECTION_RADIUS + 2);
 const PIXEL_RATIOS_BY_SUFFIX = { '': 1, '@3x': 3 };
 
 /** Writes one image at each pixel ratio, and returns the expression that loads it. */

@@ -7,6 +7,8 @@ import type { Theme } from '../types/theme';
 export const DOT_RADIUS = 6;
 export const DOT_OUTLINE_WIDTH = 1;
 export const SYMBOL_RADIUS = 11;
+/** Leaves room for a waypoint inside the ring. */
+export const SELECTION_RADIUS = 14;
 
 const FLAG_PATH = 'M-4.5 6V-6h9.5l-2.5 3.5 2.5 3.5H-3V6z';
 
@@ -28,8 +30,14 @@ export function createSymbolPaths(kind: SymbolKind, { colors }: Theme): SymbolPa
   const circlePath = createCirclePath(SYMBOL_RADIUS);
   const outline = { stroke: colors.surface, strokeWidth: 2 };
   switch (kind) {
-    case 'selection':
-      return [{ d: circlePath, fill: 'none', stroke: colors.text, strokeWidth: 2.5 }];
+    case 'selection': {
+      // The wider stroke keeps the ring visible on cells of its own color.
+      const ring = { d: createCirclePath(SELECTION_RADIUS), fill: 'none' };
+      return [
+        { ...ring, stroke: colors.surface, strokeWidth: 4 },
+        { ...ring, stroke: colors.text, strokeWidth: 2 },
+      ];
+    }
     case 'user':
       return [
         {

@@ -55,8 +55,8 @@ export function OverlayLayer({ camera, markers, cells, theme }: OverlayLayerProp
         const { x, y } = projectToScreen(camera, marker);
         return (
           <G key={marker.id} transform={`translate(${x} ${y})`}>
-            {createSymbolPaths(marker.kind, theme).map((path) => (
-              <Path key={path.d} {...path} />
+            {createSymbolPaths(marker.kind, theme).map((path, index) => (
+              <Path key={index} {...path} />
             ))}
           </G>
         );
