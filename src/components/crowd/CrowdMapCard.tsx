@@ -56,15 +56,13 @@ export function CrowdMapCard({ crowd, onVisibleBoundsChange }: CrowdMapCardProps
           color: getScaleColor(scale, point.f),
         }))
       : [];
-    if (userPosition)
+    if (userPosition) {
       markers.push({ kind: 'user', id: 'user', lat: userPosition.lat, lon: userPosition.lon });
-    if (selectedPoint)
-      markers.push({
-        kind: 'selection',
-        id: 'selection',
-        lat: selectedPoint.lat,
-        lon: selectedPoint.lon,
-      });
+    }
+    if (selectedPoint) {
+      const { lat, lon } = selectedPoint;
+      markers.push({ kind: 'selection', id: 'selection', lat, lon });
+    }
     return markers;
   }
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../hooks/useToast';
+import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
@@ -17,6 +18,7 @@ interface DeletionDialogProps {
 
 /** Confirms and runs a deletion. After a failure it stays open for another attempt. */
 export function DeletionDialog({
+  message,
   children,
   successMessage,
   deleteData,
@@ -46,10 +48,12 @@ export function DeletionDialog({
       onConfirm={() => void runDeletion()}
       onCancel={onClose}
     >
-      {children}
+      {/* First, because with large text the end of the dialog is scrolled out of view. */}
       {status === 'failed' && (
         <Banner tone="danger" icon="alert-circle" message={t('deleteFailed')} />
       )}
+      <AppText color="secondary">{message}</AppText>
+      {children}
     </ConfirmDialog>
   );
 }

@@ -61,7 +61,7 @@ export const SessionCard = memo(function SessionCard({
         )}
       </View>
       <View style={tw`${ROW_CLASSES}`}>
-        <AppText variant="caption" color="secondary" isNumeric style={tw`min-w-[55%] flex-1`}>
+        <AppText variant="caption" color="secondary" isNumeric style={tw`shrink`}>
           {details}
         </AppText>
         {isRecording ? (
