@@ -2,6 +2,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { StackHeader } from '../src/components/navigation/StackHeader';
 import { SessionActions } from '../src/components/sessions/SessionActions';
@@ -16,6 +17,9 @@ import { useIsShareSettled } from '../src/hooks/useIsShareSettled';
 import { useServices } from '../src/hooks/useServices';
 import type { RootStackParamList } from '../src/types/navigation';
 import type { Session } from '../src/types/session';
+
+/** In points at 100% text. In a shorter window the totals would push the pane's values out of view. */
+const MIN_HEIGHT_FOR_TOTALS_FIRST = 640;
 
 export function SessionDetailScreen({
   route,
@@ -44,6 +48,8 @@ export function SessionDetailScreen({
 function SessionDetail({ session }: { session: Session }): ReactElement {
   // An earlier upload needs no banner, which would shrink the graph.
   const isShareSettled = useIsShareSettled(session);
+  const { height, fontScale } = useWindowDimensions();
+  const areTotalsFirst = height >= MIN_HEIGHT_FOR_TOTALS_FIRST * fontScale;
 
   return (
     <Screen
@@ -54,9 +60,10 @@ function SessionDetail({ session }: { session: Session }): ReactElement {
         )
       }
     >
-      <SessionTotals session={session} />
+      {areTotalsFirst && <SessionTotals session={session} />}
       {!isShareSettled && <ShareStatus session={session} />}
       <SessionContent session={session} />
+      {!areTotalsFirst && <SessionTotals session={session} />}
     </Screen>
   );
 }

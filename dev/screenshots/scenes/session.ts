@@ -23,6 +23,9 @@ const waitForText =
   (driver) =>
     driver.waitForText(text);
 
+const scrollToPanes: Step = ({ page }) =>
+  page.getByRole('radio', { name: 'Graph' }).evaluate((element) => element.scrollIntoView());
+
 const showMap = press('Map', 'radio');
 const showSummary = press('Summary', 'radio');
 const showAnomaly = press('Anomaly', 'checkbox');
@@ -32,10 +35,11 @@ const pressMapCell: Step = ({ page }) =>
   page.getByTestId('grid-map').click({ position: { x: 110, y: 110 } });
 
 const scrubGraph: Step = async ({ page }) => {
-  await page.getByRole('slider', { name: /^Graph from/ }).waitFor();
-  await page.mouse.move(250, 400);
+  const graph = page.getByRole('slider', { name: /^Graph from/ });
+  await graph.hover({ position: { x: 220, y: 100 } });
   await page.mouse.down();
-  await page.mouse.move(120, 400, { steps: 30 });
+  await graph.hover({ position: { x: 150, y: 100 } });
+  await graph.hover({ position: { x: 90, y: 100 } });
   await page.mouse.up();
 };
 
@@ -121,14 +125,14 @@ export const SCENES: Scene[] = [
     'graph-no-series',
     ...['Total F', 'Down Z', 'Horizontal H'].map((name) => press(name, 'checkbox')),
   ),
-  createScene('graph-gap', 'survey', [openSession('Creek trail')]),
+  createScene('graph-gap', 'survey', [openSession('Creek trail'), scrollToPanes]),
   createScene('graph-background', 'survey', [openSession('Background')]),
   createPastureScene('map', showMap),
   createPastureScene('map-anomaly', showMap, showAnomaly),
   createPastureScene('map-heat', showMap, showAnomaly, showHeatMap),
   createPastureScene('map-cell', showMap, showHeatMap, pressMapCell),
   createPastureScene('map-marker', showSummary, press('Show on map'), pressMapCenter),
-  createScene('map-trail-heat', 'survey', [openSession('Creek trail'), showMap, showHeatMap]),
+  createScene('map-trail-heat', 'survey', [openSession('Creek trail'), showMap, showHeatMap, scrollToPanes]),
   createPastureScene('summary', showSummary),
   createPastureScene('dialog-rename', press('Rename')),
   createPastureScene('dialog-delete', press('Delete recording')),
@@ -150,7 +154,11 @@ export const SCENES: Scene[] = [
   createScene('state-load-failed', 'survey', [corruptEveryRecord, openSession(PASTURE)]),
   createPastureScene('state-deleted', deleteNewestSession),
   createLargeScene('graph'),
+  createLargeScene('graph-zoomed', ...Array<Step>(6).fill(press('Zoom in'))),
   createLargeScene('map', showMap),
+  createLargeScene('map-zoomed', showMap, ...Array<Step>(3).fill(press('Zoom in'))),
+  createLargeScene('summary', showSummary, waitForText('Strongest anomaly')),
+  createLargeScene('map-strongest', showSummary, press('Show on map')),
   createLargeScene('heat-progress', showMap, stallReadsAfter(60), showHeatMap),
   createLargeScene('heat', showMap, showHeatMap, (driver) =>
     driver.page.getByRole('img', { name: /^Heat map of/ }).waitFor(),

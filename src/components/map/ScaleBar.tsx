@@ -41,7 +41,7 @@ export function ScaleBar({ visibleBounds }: { visibleBounds: MapBounds }): React
       </AppText>
       <View
         style={[
-          tw`mr-3 h-1.5 border-2 border-t-0 border-text`,
+          tw`mr-3 h-1.5 border-2 border-t-0 border-text bg-surface`,
           { width: `${(100 * lengthM) / mapWidthM}%` },
         ]}
       />

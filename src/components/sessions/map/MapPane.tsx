@@ -72,13 +72,10 @@ function MapContent({
   if (layerTask.status === 'failed') return <LoadFailure onRetry={layerTask.restart} />;
   return (
     <>
-      <View style={tw`px-4 py-1`}>
-        <View style={tw`flex-row flex-wrap justify-between`}>
+        <View style={tw`flex-row flex-wrap justify-between px-4 py-1`}>
           <ToggleChip label={t('map.heatMap')} isOn={isHeatMap} onChange={setIsHeatMap} />
           <AnomalyToggle analysis={analysis} />
         </View>
-        <OffsetSwitch analysis={analysis} />
-      </View>
       {layerTask.result ? (
         <SessionMap
           view={view}
@@ -107,6 +104,9 @@ function MapContent({
       ) : (
         <LoadingState label={t('loading')} />
       )}
+      <View style={tw`px-2`}>
+        <OffsetSwitch analysis={analysis} />
+      </View>
     </>
   );
 }
