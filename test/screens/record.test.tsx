@@ -150,7 +150,7 @@ describe('location', () => {
   test('without any position the screen says that the check needs one', async () => {
     await openRecordTab(({ location }) => (location.position = null));
 
-    expect(screen.getByText('Quality check needs a location')).toBeOnTheScreen();
+    expect(screen.getByText('Quality needs a location')).toBeOnTheScreen();
   });
 
   test('a last known position shows its age', async () => {
