@@ -17,7 +17,7 @@ export interface WaypointList {
 }
 
 /** Loads again with each new snapshot, and after each edit. */
-export function useWaypoints(snapshot: SessionSnapshot): WaypointList {
+export function useWaypoints(snapshot: Pick<SessionSnapshot, 'sessionId'>): WaypointList {
   const { sessions } = useServices();
   const { result, status, restart } = useTask(
     useCallback(async () => {

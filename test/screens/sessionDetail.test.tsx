@@ -566,6 +566,12 @@ describe('states', () => {
     expect(screen.queryByRole('button', { name: 'Export CSV' })).toBeNull();
   });
 
+  test('a session without readings still lists its markers', async () => {
+    await openSession({ readings: [], waypoints: [WAYPOINT] });
+
+    expect(screen.getByText('Gate post')).toBeOnTheScreen();
+  });
+
   test('a single reading is drawn as a dot', async () => {
     await openSession({ readings: createTestReadings(1) });
     await layOutGraph();

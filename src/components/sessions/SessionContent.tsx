@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useSessionSnapshot } from '../../hooks/useSessionSnapshot';
 import type { Session } from '../../types/session';
-import { DipoleIllustration } from '../field/DipoleIllustration';
 import { Banner } from '../ui/Banner';
-import { EmptyState } from '../ui/EmptyState';
 import { LoadingState } from '../ui/LoadingState';
+import { EmptySession } from './EmptySession';
 import { LoadFailure } from './LoadFailure';
 import { SessionPanes } from './SessionPanes';
 
@@ -17,15 +16,7 @@ export function SessionContent({ session }: { session: Session }): ReactElement 
   const { result: snapshot, status, restart } = snapshotTask;
   const isRecording = session.endedAt === null;
 
-  if (session.readingCount === 0) {
-    return (
-      <EmptyState
-        illustration={<DipoleIllustration />}
-        title={t(isRecording ? 'empty.waitingTitle' : 'empty.title')}
-        description={t(isRecording ? 'empty.waitingDescription' : 'empty.description')}
-      />
-    );
-  }
+  if (session.readingCount === 0) return <EmptySession session={session} />;
   if (status === 'failed') return <LoadFailure onRetry={restart} />;
   if (!snapshot?.readingCount) {
     return status === 'running' ? (

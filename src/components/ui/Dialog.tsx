@@ -29,13 +29,13 @@ export function Dialog({ title, children, buttons, onRequestClose }: DialogProps
   return (
     <Overlay alignment="center" onRequestClose={onRequestClose}>
       <Card style={[tw`w-[90%] max-w-96 shrink self-center rounded-2xl p-0`, marginStyle]}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-3 p-5`}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-3 p-5 pb-2`}>
           <AppText role="heading" variant="subtitle">
             {title}
           </AppText>
           {children}
         </ScrollView>
-        <View style={tw`px-5 pb-5`}>
+        <View style={tw`px-5 pb-5 pt-3`}>
           <ButtonRow>{buttons}</ButtonRow>
         </View>
       </Card>

@@ -72,10 +72,10 @@ function MapContent({
   if (layerTask.status === 'failed') return <LoadFailure onRetry={layerTask.restart} />;
   return (
     <>
-        <View style={tw`flex-row flex-wrap justify-between px-4 py-1`}>
-          <ToggleChip label={t('map.heatMap')} isOn={isHeatMap} onChange={setIsHeatMap} />
-          <AnomalyToggle analysis={analysis} />
-        </View>
+      <View style={tw`flex-row flex-wrap justify-between px-4 py-1`}>
+        <ToggleChip label={t('map.heatMap')} isOn={isHeatMap} onChange={setIsHeatMap} />
+        <AnomalyToggle analysis={analysis} />
+      </View>
       {layerTask.result ? (
         <SessionMap
           view={view}
