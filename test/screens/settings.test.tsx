@@ -119,7 +119,8 @@ describe('the error boundary', () => {
     const formatNumber = jest.spyOn(services.formatter, 'formatNumber').mockImplementation(() => {
       throw new Error('Injected render failure');
     });
-    await navigateWithButton('Settings');
+    // The next live values render through `formatNumber`.
+    await advanceTime(1000);
     formatNumber.mockRestore();
     consoleError.mockRestore();
 
