@@ -7,6 +7,9 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
+/** A longer title, such as a session's default name, would not fit on one line. */
+const MAX_LARGE_TITLE_LENGTH = 20;
+
 interface StackHeaderProps {
   title: string;
   /** Icon buttons after the title. */
@@ -25,7 +28,12 @@ export function StackHeader({ title, actions }: StackHeaderProps): ReactElement 
         label={t('actions.back')}
         onPress={() => navigation.goBack()}
       />
-      <AppText role="heading" variant="subtitle" numberOfLines={1} style={tw`flex-1`}>
+      <AppText
+        role="heading"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'subtitle'}
+        numberOfLines={2}
+        style={tw`flex-1`}
+      >
         {title}
       </AppText>
       {actions}
