@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../ui/AppText';
@@ -20,6 +20,7 @@ export function StackHeader({ title, actions }: StackHeaderProps): ReactElement 
   const { tw } = useTheme();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={tw`flex-row items-center px-1.5 py-2`}>
       <IconButton
@@ -30,7 +31,7 @@ export function StackHeader({ title, actions }: StackHeaderProps): ReactElement 
       />
       <AppText
         role="heading"
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'subtitle'}
+        variant={title.length * fontScale > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'subtitle'}
         numberOfLines={2}
         style={tw`flex-1`}
       >

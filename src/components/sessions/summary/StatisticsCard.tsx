@@ -38,7 +38,7 @@ export function StatisticsCard({ statistics }: { statistics: SessionStatistics }
     <Card style={tw`gap-3`}>
       <View style={tw`flex-row flex-wrap gap-y-3`}>
         {entries.map((entry) => (
-          <View key={entry.label} style={tw`min-w-[50%] max-w-full`}>
+          <View key={entry.label} style={tw`min-w-[50%] max-w-full pr-2`}>
             <Statistic {...entry} />
           </View>
         ))}
