@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { atom, useAtomValue, useSetAtom } from 'jotai';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
 import { SENSOR_TIMEOUT_MS } from '../services/recording/fieldSampler';
 import { watchReadings } from '../services/recording/watchReadings';
 import type { AccuracyMode } from '../types/location';
 import type { NewReading } from '../types/session';
 import { createWatchdog } from '../utils/createWatchdog';
+import { useIsAppActive } from './useIsAppActive';
 import { useServices } from './useServices';
 import { useSettings } from './useSettings';
 
@@ -48,8 +49,7 @@ export function useLiveReadings(): void {
   const setIsSensorSilent = useSetAtom(isSensorSilentAtom);
   const accuracyMode = useActiveAccuracyMode();
   const isRecording = useAtomValue(services.recorder.isRecordingAtom);
-  const { lifecycle } = services.platform;
-  const isAppActive = useSyncExternalStore(lifecycle.subscribe, lifecycle.isActive);
+  const isAppActive = useIsAppActive();
   const isEnabled = (useIsFocused() || isRecording) && isAppActive;
 
   useEffect(() => {

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EDITION_NAMES, EDITIONS, getEditionForTime } from '../../geomagnetism/editions';
+import { EDITION_NAMES, getEditionForTime } from '../../geomagnetism/editions';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
+import { useYearRange } from '../../hooks/useYearRange';
+import type { ModelEdition } from '../../types/geomagnetism';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -17,23 +19,34 @@ export function ModelEditionsCard(): ReactElement {
   return (
     <Card style={tw`gap-3`}>
       {EDITION_NAMES.map((edition) => (
-        <View key={edition} accessible style={tw`flex-row flex-wrap items-center gap-x-3`}>
-          <AppText variant="heading" isNumeric>
-            {edition}
-          </AppText>
-          <AppText variant="caption" color="secondary" isNumeric style={tw`grow`}>
-            {t('models.years', {
-              firstYear: EDITIONS[edition].firstDate.slice(0, 4),
-              lastYear: EDITIONS[edition].lastDate.slice(0, 4),
-            })}
-          </AppText>
-          {edition === currentEdition && <Badge tone="success" label={t('models.inUse')} />}
-        </View>
+        <EditionRow key={edition} edition={edition} isCurrent={edition === currentEdition} />
       ))}
       <Divider />
       <AppText variant="caption" color="secondary">
         {t('models.credit')}
       </AppText>
     </Card>
+  );
+}
+
+interface EditionRowProps {
+  edition: ModelEdition;
+  isCurrent: boolean;
+}
+
+function EditionRow({ edition, isCurrent }: EditionRowProps): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation('about');
+  const yearRange = useYearRange([edition]);
+  return (
+    <View accessible style={tw`flex-row flex-wrap items-center gap-x-3`}>
+      <AppText variant="heading" isNumeric>
+        {edition}
+      </AppText>
+      <AppText variant="caption" color="secondary" isNumeric style={tw`grow`}>
+        {yearRange}
+      </AppText>
+      {isCurrent && <Badge tone="success" label={t('models.inUse')} />}
+    </View>
   );
 }

@@ -7,6 +7,7 @@ import { useScreenToast } from '../../hooks/useScreenToast';
 import { useServices } from '../../hooks/useServices';
 import type { AddedWaypoint } from '../../services/recording/recorder';
 import { MAX_WAYPOINT_NOTE_LENGTH } from '../../services/sessions/sessionRepository';
+import { hasPosition } from '../../utils/hasPosition';
 import { Button } from '../ui/Button';
 import { PromptDialog } from '../ui/PromptDialog';
 
@@ -23,11 +24,11 @@ export function WaypointButton(): ReactElement {
   function confirmWaypoint(addedWaypoint: AddedWaypoint | null): void {
     if (!addedWaypoint) return;
     const { waypoint, waypointNumber } = addedWaypoint;
-    const hasPosition = waypoint.lat !== null;
+    const isPositioned = hasPosition(waypoint);
     platform.device.playHaptic('light');
     showToast({
-      tone: hasPosition ? 'success' : 'warning',
-      message: t(hasPosition ? 'marker.added' : 'marker.addedWithoutPosition', { waypointNumber }),
+      tone: isPositioned ? 'success' : 'warning',
+      message: t(isPositioned ? 'marker.added' : 'marker.addedWithoutPosition', { waypointNumber }),
       action: { label: t('marker.addNote'), onPress: () => setNoteTarget(addedWaypoint) },
     });
   }
